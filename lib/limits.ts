@@ -1,0 +1,17 @@
+export const MB = 1024 * 1024;
+
+/** Input past one of these is refused with a message that names it. */
+export const limits = {
+  urlLength: 2048,
+  feedNameLength: 40,
+  pageBytes: 10 * MB,
+  /** A page's markup once its scripts and styles are set aside. */
+  pageMarkupLength: 3 * MB,
+  imageBytes: 30 * MB,
+  /** Also applies to audio and PDFs. */
+  videoBytes: 1024 * MB,
+  joinedVideoBytes: 100 * MB,
+  snapshotAssets: 200,
+  importFileBytes: 50 * MB,
+  importLinks: 5000,
+} as const;
