@@ -1,6 +1,5 @@
 export const MB = 1024 * 1024;
 
-/** Input past one of these is refused with a message that names it. */
 export const limits = {
   urlLength: 2048,
   feedNameLength: 40,
@@ -14,4 +13,8 @@ export const limits = {
   snapshotAssets: 200,
   importFileBytes: 50 * MB,
   importLinks: 5000,
+  /** How long an item waits in Recently deleted. */
+  deletedDays: 30,
+  /** A list with more items shows "999+". */
+  shownCount: 999,
 } as const;

@@ -1,0 +1,32 @@
+import { and, eq, gt, lt } from "drizzle-orm";
+
+import type { Database } from "./database";
+import { itemFiles, untidyFolders } from "./schema";
+
+export function markUntidy(db: Database, folder: string): void {
+  db.insert(untidyFolders).values({ folder }).onConflictDoNothing().run();
+}
+
+export function markTidy(db: Database, folder: string): void {
+  db.delete(untidyFolders).where(eq(untidyFolders.folder, folder)).run();
+}
+
+export function listUntidy(db: Database): string[] {
+  return db
+    .select()
+    .from(untidyFolders)
+    .all()
+    .map((row) => row.folder);
+}
+
+/** The paths in a folder that some item owns on this device. */
+export function ownedPaths(db: Database, folder: string): Set<string> {
+  // "0" is the character after "/", so this range is the folder, read from the primary key.
+  const inFolder = and(gt(itemFiles.path, `${folder}/`), lt(itemFiles.path, `${folder}0`));
+  const files = db
+    .select({ path: itemFiles.path })
+    .from(itemFiles)
+    .where(and(inFolder, eq(itemFiles.isOnDevice, true)))
+    .all();
+  return new Set(files.map((file) => file.path));
+}

@@ -1,0 +1,7 @@
+import { type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+/** An edit is stamped later than the version that it replaces, whatever the clock says. */
+export function nextStamp(stamp: SQLiteColumn, now: number): SQL<number> {
+  return sql`max(${now}, ${stamp} + 1)`;
+}
