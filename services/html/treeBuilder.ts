@@ -1,0 +1,61 @@
+import { Document, Element, Text } from "domhandler";
+import { appendChild } from "domutils";
+import { decodeHTML, decodeHTMLAttribute } from "entities";
+import { Parser } from "htmlparser2";
+
+/** Deeper elements become siblings, as in a browser, so that any code may recurse over a tree. */
+const MAX_TREE_DEPTH = 200;
+
+/** Builds a tree of elements and text from markup that arrives in pieces. */
+export interface TreeBuilder {
+  tree: Document;
+  /** Every element so far, in document order. */
+  elements: Element[];
+  /** The elements whose end tag is still to come, outermost first. */
+  open: Element[];
+  write(markup: string): void;
+  end(): void;
+}
+
+export function createTreeBuilder(): TreeBuilder {
+  const tree = new Document([]);
+  const elements: Element[] = [];
+  const open: Element[] = [];
+  let text = "";
+
+  function append(node: Element | Text): void {
+    appendChild(open[Math.min(open.length, MAX_TREE_DEPTH) - 1] ?? tree, node);
+  }
+
+  function endText(): void {
+    if (!text) return;
+    const hasEntities = text.includes("&") && open.at(-1)?.name !== "script";
+    append(new Text(hasEntities ? decodeHTML(text) : text));
+    text = "";
+  }
+
+  function onopentag(name: string, attributes: Record<string, string>): void {
+    endText();
+    for (const key in attributes) {
+      const value = attributes[key];
+      if (value?.includes("&")) attributes[key] = decodeHTMLAttribute(value);
+    }
+    const element = new Element(name, attributes);
+    append(element);
+    elements.push(element);
+    open.push(element);
+  }
+
+  function onclosetag(): void {
+    endText();
+    open.pop();
+  }
+
+  // The parser is far quicker when it need not watch for entities, so they are decoded above.
+  const parser = new Parser(
+    { onopentag, onclosetag, ontext: (piece) => (text += piece), onend: endText },
+    { decodeEntities: false },
+  );
+
+  return { tree, elements, open, write: (markup) => parser.write(markup), end: () => parser.end() };
+}
