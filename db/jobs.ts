@@ -18,6 +18,10 @@ export function putJob(db: Database, job: NewJob): void {
     .run();
 }
 
+export function findJob(db: Database, itemId: string): FetchJob | undefined {
+  return db.select().from(fetchJobs).where(eq(fetchJobs.itemId, itemId)).get();
+}
+
 export function updateJob(db: Database, itemId: string, changes: Partial<FetchJob>): void {
   db.update(fetchJobs).set(changes).where(eq(fetchJobs.itemId, itemId)).run();
 }
@@ -29,15 +33,22 @@ export function removeJob(db: Database, itemId: string): void {
 /** A deleted item's job stays, so that Undo resumes it, but it does not run. */
 const isWaiting = and(
   eq(fetchJobs.isPaused, false),
-  eq(fetchJobs.isRunning, false),
   sql`exists (select 1 from items where id = ${fetchJobs}.item_id and deleted_at is null)`,
 );
 
-export function nextDueJob(db: Database, now: number, exceptHosts: string[]): FetchJob | undefined {
+export function nextDueJob(
+  db: Database,
+  now: number,
+  busy: { hosts: string[]; itemIds: string[] },
+): FetchJob | undefined {
+  const isFree = and(
+    notInArray(fetchJobs.host, busy.hosts),
+    notInArray(fetchJobs.itemId, busy.itemIds),
+  );
   return db
     .select()
     .from(fetchJobs)
-    .where(and(lte(fetchJobs.dueAt, now), notInArray(fetchJobs.host, exceptHosts), isWaiting))
+    .where(and(lte(fetchJobs.dueAt, now), isFree, isWaiting))
     .orderBy(fetchJobs.importId, fetchJobs.dueAt)
     .limit(1)
     .get();
@@ -52,17 +63,10 @@ export function nextRetryAt(db: Database, now: number): number | null {
   return soonest?.at ?? null;
 }
 
-/** Gives another try to the jobs whose retries are spent. */
-export function wakeSpentJobs(db: Database, now: number): void {
-  db.update(fetchJobs).set({ dueAt: now }).where(isNull(fetchJobs.dueAt)).run();
-}
-
-/** Makes every waiting job due now, with all its retries ahead of it. */
-export function wakeAllJobs(db: Database, now: number): void {
-  db.update(fetchJobs)
-    .set({ dueAt: now, failures: 0 })
-    .where(or(isNull(fetchJobs.dueAt), gt(fetchJobs.dueAt, now)))
-    .run();
+/** Makes every waiting job due now. */
+export function wakeJobs(db: Database, now: number): void {
+  const isLater = or(isNull(fetchJobs.dueAt), gt(fetchJobs.dueAt, now));
+  db.update(fetchJobs).set({ dueAt: now }).where(isLater).run();
 }
 
 /** Frees the jobs that were running when the app last died, and counts that against them. */

@@ -16,6 +16,8 @@ export interface ShownItem extends ItemRow {
   siteName: string | null;
   /** Null when the item is not in this device's queue. */
   activity: "fetching" | "waiting" | null;
+  /** Why the last try failed, while it waits for the next. */
+  lastFailure: string | null;
   /** Some of its files are only on another device. */
   hasFilesElsewhere: boolean;
 }
@@ -28,6 +30,7 @@ export function showItem(db: Database, access: Access, id: string): ShownItem | 
       wordCount: articles.wordCount,
       siteName: articles.siteName,
       isRunning: fetchJobs.isRunning,
+      lastFailure: fetchJobs.lastFailure,
     })
     .from(items)
     .leftJoin(articles, eq(articles.itemId, items.id))

@@ -50,6 +50,13 @@ CREATE TABLE `articles` (
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `former_urls` (
+	`url` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `former_urls_by_item` ON `former_urls` (`item_id`);--> statement-breakpoint
 CREATE TABLE `item_files` (
 	`path` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,
@@ -139,6 +146,7 @@ CREATE TABLE `fetch_jobs` (
 	`is_paused` integer DEFAULT false NOT NULL,
 	`due_at` integer,
 	`failures` integer DEFAULT 0 NOT NULL,
+	`last_failure` text,
 	`is_running` integer DEFAULT false NOT NULL,
 	`crashes` integer DEFAULT 0 NOT NULL,
 	`fallback_status` text NOT NULL,

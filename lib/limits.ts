@@ -10,6 +10,9 @@ export const limits = {
   /** Also applies to audio and PDFs. */
   videoBytes: 1024 * MB,
   joinedVideoBytes: 100 * MB,
+  mediaPerItem: 500,
+  /** The long edge, in pixels, of the picture that "Text and thumbnail" keeps. */
+  thumbnailEdge: 640,
   snapshotAssets: 200,
   importFileBytes: 50 * MB,
   importLinks: 5000,

@@ -110,6 +110,13 @@ export const articles = sqliteTable("articles", {
   cleanHtml: text("clean_html").notNull(),
 });
 
+/** Canonical URLs that an item had before it was fetched, such as its short link's. */
+export const formerUrls = sqliteTable(
+  "former_urls",
+  { url: text("url").primaryKey(), itemId: itemId() },
+  (row) => [index("former_urls_by_item").on(row.itemId)],
+);
+
 /** Every file that an item owns. A file with no row here is swept away. */
 export const itemFiles = sqliteTable(
   "item_files",

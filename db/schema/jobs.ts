@@ -14,9 +14,10 @@ export const fetchJobs = sqliteTable(
     /** Null for the user's own saves, which therefore sort ahead of every import. */
     importId: text("import_id"),
     isPaused: flag("is_paused"),
-    /** Null once the retries are spent: the job then waits to be woken. */
+    /** Null while offline and once the retries are spent: the job then waits to be woken. */
     dueAt: integer("due_at"),
     failures: integer("failures").notNull().default(0),
+    lastFailure: text("last_failure"),
     isRunning: flag("is_running"),
     /** Runs that the app did not live to finish, although it was in the foreground. */
     crashes: integer("crashes").notNull().default(0),
