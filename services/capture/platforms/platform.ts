@@ -42,3 +42,8 @@ export interface Platform {
 
 /** The item is deleted, private or behind a login. The message is a sentence for the user. */
 export class Unavailable extends Error {}
+
+/** The reason given when a platform serves nothing, and does not say why. */
+export function notShownBy({ name }: Platform): string {
+  return `${name} didn't show this. It may be private, deleted or behind a login.`;
+}

@@ -1,0 +1,30 @@
+const LANGUAGE = "(/[a-z]{2}([-_][a-z]{2})?)?";
+
+const homePath = new RegExp(`^${LANGUAGE}(/(index|default|home)(\\.\\w+)?)?/?$`, "i");
+const indexPath = new RegExp(
+  `^${LANGUAGE}/(blog|news|posts|articles|archives?|search)/?$` +
+    "|/(tags?|category|categories)/[^/]+/?$|/page/\\d{1,3}/?$",
+  "i",
+);
+const contentParameter = /[?&](p|v|page|post|title|story|id|(page|post|article|story|item)_?id)=/i;
+
+/** Whether the query says which page this is, as in "/?p=12". */
+export function isChosenByQuery(url: URL): boolean {
+  return contentParameter.test(url.search);
+}
+
+export function isHomePage(url: URL): boolean {
+  return homePath.test(url.pathname) && !isChosenByQuery(url);
+}
+
+/** A page that lists others, judged by its address. */
+export function isListing(url: URL): boolean {
+  return isHomePage(url) || (indexPath.test(url.pathname) && !isChosenByQuery(url));
+}
+
+const withoutEdition = (url: URL) => url.hostname.replace(/(^|\.)(www\d?|m|mobile|amp)\./, "$1");
+
+/** A site's desktop, mobile and AMP hosts are one site. Other subdomains may be other people's. */
+export function isSameSite(one: URL, other: URL): boolean {
+  return withoutEdition(one) === withoutEdition(other);
+}

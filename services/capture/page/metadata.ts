@@ -1,0 +1,47 @@
+import { parseWebUrl } from "@/lib/links";
+import type { ParsedPage } from "@/services/html/parsePage";
+
+import { chooseAuthor } from "./author";
+import { shownHeadings } from "./shown";
+import type { Statement } from "./statement";
+import { chooseTitle, siteNameTest } from "./title";
+
+/** The best of what a page's sources say. Addresses are absolute. */
+export interface Metadata extends Omit<Statement, "authors"> {
+  authorName?: string;
+  /** The title was written for sharing this page, and is more than the site's name. */
+  hasOwnTitle: boolean;
+  headings: string[];
+}
+
+/** Each fact comes from the first statement that has it. */
+export function combineMetadata(page: ParsedPage, statements: Statement[]): Metadata {
+  const all = <Fact extends keyof Statement>(fact: Fact) =>
+    statements.map((statement) => statement[fact]);
+  const first = <Fact extends keyof Statement>(fact: Fact) => all(fact).find(Boolean);
+  const firstAddress = (fact: "imageUrl" | "fileUrl" | "playerUrl") =>
+    all(fact)
+      .map((address) => address && parseWebUrl(address, page.baseUrl)?.href)
+      .find(Boolean);
+
+  const headings = shownHeadings(page);
+  const siteNames = all("siteName").filter((name) => name !== undefined);
+  const isSiteName = siteNameTest(page.url, siteNames);
+  return {
+    kind: first("kind"),
+    title:
+      chooseTitle([...all("title"), page.title], headings, isSiteName) ?? headings.find(Boolean),
+    hasOwnTitle: all("title").some((title) => title && !isSiteName(title)),
+    headings,
+    description: first("description"),
+    siteName: siteNames[0],
+    authorName: chooseAuthor(all("authors")),
+    handle: first("handle"),
+    postedAt: first("postedAt"),
+    imageUrl: firstAddress("imageUrl"),
+    fileUrl: firstAddress("fileUrl"),
+    playerUrl: firstAddress("playerUrl"),
+    durationSec: first("durationSec"),
+    isPaywalled: first("isPaywalled"),
+  };
+}

@@ -1,0 +1,86 @@
+import { countWords } from "@/services/capture/article/countWords";
+
+import { isHomePage, isListing, isSameSite } from "./addresses";
+import { challenge, consent, gone, login, type Notice, notices, paywall, refusal } from "./notices";
+import type { Page } from "./page";
+import { shownText } from "./shown";
+import { titleParts } from "./title";
+
+/** Notices are brief. A longer text that uses their words is talking about them. */
+const BRIEF_WORDS = 120;
+/** Past this length, a notice's title alone proves nothing: "Access denied" may be an essay. */
+const ESSAY_WORDS = 250;
+const OPENING_LENGTH = 100;
+/** Publishers declare a paywall also when they serve the whole text. A preview is shorter than this. */
+const PREVIEW_WORDS = 300;
+const ENDING_LENGTH = 300;
+
+const statusNotices: Record<number, Notice> = {
+  401: login,
+  402: paywall,
+  404: gone,
+  410: gone,
+  // LinkedIn's own code for its login wall.
+  999: login,
+};
+
+const plain = (text: string) => text.replaceAll("’", "'");
+
+export function noticeAt(url: URL): Notice | undefined {
+  return notices.find(({ address }) => address.test(url.hostname + url.pathname));
+}
+
+export function noticeTitled(...titles: (string | undefined)[]): Notice | undefined {
+  const parts = titles.flatMap((title = "") => [title, ...titleParts(title)]).map(plain);
+  return notices.find((notice) => parts.some((part) => notice.title.test(part)));
+}
+
+const noticeWorded = (text: string) => notices.find(({ wording }) => wording.test(plain(text)));
+
+function byRedirect({ link, url }: Page): Notice | undefined {
+  if (noticeAt(link)) return undefined;
+  const isSentHome = isHomePage(url) && !isListing(link) && isSameSite(url, link);
+  return isSentHome ? gone : noticeAt(url);
+}
+
+/** A page without an article is judged by all that it shows, if that is little. */
+function byBareContent({ parsed, metadata }: Page): Notice | undefined {
+  const text = shownText(parsed);
+  const notice = countWords(text) < BRIEF_WORDS ? noticeWorded(text) : undefined;
+  // Players and apps often show nothing but a cookie banner and a login prompt.
+  const isBanner = metadata.hasOwnTitle && (notice === consent || notice === login);
+  return isBanner && metadata.kind !== "article" ? undefined : notice;
+}
+
+function byContent(page: Page): Notice | undefined {
+  const { parsed, metadata, article } = page;
+  const titled = noticeTitled(parsed.title, metadata.title, ...metadata.headings.slice(0, 1));
+  if (!article) return titled ?? byBareContent(page);
+
+  const { text, wordCount } = article;
+  const isSigned = Boolean(metadata.postedAt ?? metadata.authorName ?? article.byline);
+  if (wordCount < BRIEF_WORDS) {
+    return titled ?? noticeWorded(isSigned ? text.slice(0, OPENING_LENGTH) : text);
+  }
+  if (isSigned || !titled) return undefined;
+  return wordCount < ESSAY_WORDS || titled.wording.test(plain(text)) ? titled : undefined;
+}
+
+/** The wall, challenge or notice that was served in place of the page, whatever its status. */
+export function findObstacle(page: Page): Notice | undefined {
+  const { status, metadata, article } = page;
+  if (status >= 300) return statusNotices[status] ?? byContent(page) ?? refusal;
+  // Some bot checks answer "202 Accepted" with nothing but a script.
+  if (status === 202 && !article) return challenge;
+  const isDatedArticle = article !== null && metadata.kind === "article" && metadata.postedAt;
+  return (isDatedArticle ? undefined : byRedirect(page)) ?? byContent(page);
+}
+
+/** Whether only the start of an article was served, or none of it. */
+export function isCutByPaywall({ parsed, metadata, article }: Page): boolean {
+  if (!article) return metadata.isPaywalled === true;
+  if (paywall.wording.test(article.text.slice(-ENDING_LENGTH))) return true;
+  const isShort = article.wordCount < PREVIEW_WORDS;
+  if (metadata.isPaywalled && isShort) return true;
+  return (metadata.isPaywalled || isShort) && paywall.wording.test(shownText(parsed));
+}
