@@ -1,0 +1,14 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "@/app/App";
+
+import { mountControl } from "./control";
+import { previewDevice } from "./standIns/device";
+import { IframeWebFrame } from "./standIns/IframeWebFrame";
+
+function Preview() {
+  return <App device={previewDevice} WebFrame={IframeWebFrame} />;
+}
+
+registerRootComponent(Preview);
+mountControl();

@@ -1,0 +1,3 @@
+export const sampleLinks: { label: string; url: string }[] = [
+  { label: "Article", url: "https://journal.example/pockets" },
+];
