@@ -35,7 +35,7 @@ export function mediaTypeOfName(name: string): MediaType | undefined {
 }
 
 export function fileNameOf({ url, headers }: Head): string | undefined {
-  const offered = headers["content-disposition"]?.match(/.*filename\*?="?(?:utf-8'')?([^";]+)/i);
+  const offered = headers["content-disposition"]?.match(/^.*filename\*?="?(?:utf-8'')?([^";]+)/i);
   const name = offered?.[1] ?? new URL(url).pathname.replace(/.*\//, "");
   try {
     return decodeURIComponent(name) || undefined;

@@ -5,7 +5,7 @@ import type { Capture } from "./capture";
 import { failedCard } from "./linkCard";
 import { type Match, matchPlatform } from "./matchPlatform";
 import type { Platform } from "./platforms/platform";
-import { readPlatformLink } from "./readPlatformLink";
+import { readPlatformLink, resolveShortLink } from "./readPlatformLink";
 import { type Onward, readResponse } from "./readResponse";
 import { reasonOrRethrow } from "./reasonOrRethrow";
 
@@ -18,8 +18,8 @@ export async function readLink(link: string, http: Http, platforms: Platform[]):
   const untriedMatch = (address: string) =>
     tried.has(address) ? undefined : matchPlatform(platforms, address);
 
-  async function readMatch(match: Match, address: string): Promise<Capture | Onward | null> {
-    if ("resolve" in match.link) return { onwardUrl: await match.link.resolve(http) };
+  function readMatch(match: Match, address: string): Promise<Capture | Onward | null> {
+    if ("resolve" in match.link) return resolveShortLink(match.link, http);
     return readPlatformLink({ ...match, link: match.link }, address, http);
   }
 

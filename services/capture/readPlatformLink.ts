@@ -4,8 +4,15 @@ import { isTemporaryFailure } from "@/services/http/HttpError";
 import type { Capture } from "./capture";
 import { withFindings } from "./linkCard";
 import type { Match } from "./matchPlatform";
-import { type Findings, notShownBy, type PlatformLink, Unavailable } from "./platforms/platform";
-import { readResponse } from "./readResponse";
+import { noticeAt } from "./page/obstacles";
+import {
+  type Findings,
+  notShownBy,
+  type PlatformLink,
+  type ShortLink,
+  Unavailable,
+} from "./platforms/platform";
+import { type Onward, readResponse } from "./readResponse";
 import { reasonOrRethrow } from "./reasonOrRethrow";
 
 function knownFromLink({ platform, link }: Match<PlatformLink>): Omit<Capture, "status"> {
@@ -13,13 +20,25 @@ function knownFromLink({ platform, link }: Match<PlatformLink>): Omit<Capture, "
   return { platform: platform.name, kind, canonicalUrl, embedUrl, deepLink };
 }
 
-/** Null when the handler found nothing, or broke on what it was served. */
+/** Any other error means that a handler broke on what it was served, and the page may still do. */
+const isVerdict = (error: unknown) => isTemporaryFailure(error) || error instanceof Unavailable;
+
 async function askHandler(link: PlatformLink, http: Http): Promise<Findings | null> {
   try {
     return await link.fetch(http);
   } catch (error) {
-    const isVerdict = isTemporaryFailure(error) || error instanceof Unavailable;
-    if (isVerdict && !link.isTentative) throw error;
+    if (isVerdict(error) && !link.isTentative) throw error;
+    return null;
+  }
+}
+
+/** Null when the link is better followed as an ordinary one, which looks at each address on the way. */
+export async function resolveShortLink(link: ShortLink, http: Http): Promise<Onward | null> {
+  try {
+    const url = new URL(await link.resolve(http));
+    return noticeAt(url) ? null : { onwardUrl: url.href };
+  } catch (error) {
+    if (isVerdict(error)) throw error;
     return null;
   }
 }
@@ -27,10 +46,13 @@ async function askHandler(link: PlatformLink, http: Http): Promise<Findings | nu
 async function readMetadata(match: Match, address: string, http: Http): Promise<Findings> {
   const page = await readResponse(await http.open(address), address, http, match);
   if ("onwardUrl" in page) throw new Unavailable(notShownBy(match.platform));
-  const { platform, canonicalUrl, status, ...findings } = page;
+  // The link knows its platform, its key and its player's start time better than the page does.
+  const { platform, canonicalUrl, embedUrl, status, ...findings } = page;
   if (status === "failed") throw new Unavailable(page.error);
   if (page.article) return findings;
-  return { ...findings, error: `${match.platform.name} showed only a preview of this.` };
+  // The recording in a platform's tags is a short clip, not the episode.
+  const media = page.media?.filter(({ type }) => type !== "audio");
+  return { ...findings, media, error: `${match.platform.name} showed only a preview of this.` };
 }
 
 /** Null when a tentative link turns out not to be the platform's. */

@@ -53,6 +53,7 @@ async function readBody(
 ): Promise<void> {
   const declaredBytes = Number(headers["content-length"] ?? 0);
   if (declaredBytes > maxBytes) throw failures.tooLarge(maxBytes);
+  if (connection.signal.aborted) throw connection.explain(failures.cutOff);
   if (!body) return;
 
   const reader = body.getReader();

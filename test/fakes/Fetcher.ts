@@ -1,4 +1,4 @@
-import type { Fetcher } from "@/services/capture/capture";
+import type { Capture, Fetcher } from "@/services/capture/capture";
 import { createFetcher } from "@/services/capture/fetcher";
 import type { Platform } from "@/services/capture/platforms/platform";
 
@@ -13,6 +13,11 @@ export function createFakeFetcher(
 ): FakeFetcher {
   const web = createFakeWeb(routes);
   return { ...createFetcher(web.transport, platformList), ...web };
+}
+
+/** What the Fetcher makes of a link that gets this one answer. */
+export function fetchPage(answer: Route, link = "https://example.com/tides"): Promise<Capture> {
+  return createFakeFetcher({ [link]: answer }).fetchItem(link);
 }
 
 interface PageParts {

@@ -1,4 +1,5 @@
 import { canonicalUrl } from "@/lib/canonicalUrl";
+import { limits } from "@/lib/limits";
 import { parseWebUrl } from "@/lib/links";
 
 import { isChosenByQuery, isListing, isSameSite } from "./addresses";
@@ -26,7 +27,8 @@ export function claimedAddress({ parsed }: Page): URL | null {
   const declared =
     parsed.links.find(({ rel }) => rel?.toLowerCase() === "canonical")?.href ??
     metaContents(parsed, "og:url")[0];
-  const isUnfilledTemplate = !declared || /\b(undefined|null)$/.test(declared);
+  if (!declared || declared.length > limits.urlLength) return null;
+  const isUnfilledTemplate = /\b(undefined|null)$/.test(declared);
   return isUnfilledTemplate ? null : parseWebUrl(declared, parsed.baseUrl);
 }
 

@@ -52,7 +52,8 @@ export function capturePage(page: Page, kind?: PageKind): Capture {
 export function capturePlatformPage(page: Page, { platform, link }: Match): Capture {
   const capture = capturePage(page, link.kind);
   const [title = page.parsed.title ?? ""] = metaContents(page.parsed, "og:title", "twitter:title");
-  const hasContent = page.metadata.hasOwnTitle || capture.article !== undefined;
+  const hasContent =
+    page.metadata.hasOwnTitle || (page.metadata.hasHeadline && capture.article !== undefined);
   const isShell = !hasContent || title === platform.name || platform.wallTitle?.test(title);
   if (capture.status === "failed" || !isShell) return capture;
   return failedCard(page.link.href, notShownBy(platform));

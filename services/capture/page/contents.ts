@@ -1,14 +1,13 @@
 import { playerUrlOf, toEmbedHtml } from "@/lib/embed";
-import { parseDate } from "@/lib/parseDate";
 import type { ExtractedArticle } from "@/services/capture/article/extractArticle";
 import type { Findings } from "@/services/capture/platforms/platform";
 import { audioAt, imageAt, videoAt } from "@/services/capture/reading/media";
 import { reasons } from "@/services/capture/reading/reasons";
 
 import { chooseAuthor } from "./author";
+import { findUndeclaredDate } from "./date";
 import type { Metadata } from "./metadata";
 import type { Page } from "./page";
-import { shownDate } from "./shown";
 import type { PageKind } from "./statement";
 
 const NO_TEXT = "The article's text couldn't be read, so only its preview was kept.";
@@ -25,7 +24,7 @@ function asArticle({ url, html, parsed, metadata }: Page, article: ExtractedArti
     title: metadata.title ?? article.title,
     text: article.text,
     authorName: metadata.authorName ?? chooseAuthor([[byline]]),
-    postedAt: metadata.postedAt ?? parseDate(article.publishedTime) ?? shownDate(parsed),
+    postedAt: metadata.postedAt ?? findUndeclaredDate(parsed, article),
     coverUrl: metadata.imageUrl ?? pictures[0]?.url,
     media: pictures.flatMap(({ url: source, ...details }) => imageAt(source, details)),
     isRightToLeft: article.isRightToLeft,
@@ -70,7 +69,7 @@ function asPlayable({ metadata }: Page, kind: "video" | "episode"): Findings {
 export function contentsOf(page: Page, kind: PageKind): Findings {
   const { parsed, metadata, article } = page;
   if (kind === "article" && article) return asArticle(page, article);
-  if (kind === "article") return { ...preview(metadata), error: NO_TEXT };
+  if (kind === "article") return { ...preview(metadata), kind: "link", error: NO_TEXT };
   if (kind === "profile") return asProfile(page);
   if (kind === "video" || kind === "episode") return asPlayable(page, kind);
   return { ...preview(metadata), kind, isRightToLeft: parsed.dir === "rtl" };

@@ -50,11 +50,13 @@ function findByType(entities: JsonObject[], type: RegExp): JsonObject | undefine
 }
 
 function describe(subject: JsonObject, entities: JsonObject[]): Statement {
+  const byId = new Map(entities.toReversed().map((entity) => [entity["@id"], entity]));
+
   /** A value may be text, an object, a reference to another entity, or a list of those. */
   function textsOf(value: unknown, key: string): string[] {
     return [value].flat().flatMap((entry) => {
       if (!isJsonObject(entry)) return read(text, entry) ?? [];
-      const target = entities.find((entity) => entry["@id"] && entity["@id"] === entry["@id"]);
+      const target = "@id" in entry ? byId.get(entry["@id"]) : undefined;
       return read(text, entry[key] ?? target?.[key]) ?? [];
     });
   }

@@ -1,5 +1,6 @@
 import { parseDate } from "@/lib/parseDate";
 import { parseDuration } from "@/services/capture/reading/numbers";
+import { names } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
 import type { PageKind, Statement } from "./statement";
@@ -12,25 +13,18 @@ const openGraphKinds: [RegExp, PageKind][] = [
   [/product/i, "link"],
 ];
 
-const authorTags = ["author", "article:author", "citation_author", "parsely-author", "dc.creator"];
-const dateTags = [
-  ...["article:published_time", "article:published", "og:published_time", "datepublished"],
-  ...["video:release_date", "og:video:release_date", "music:release_date", "uploaddate"],
-  ...["parsely-pub-date", "sailthru.date", "citation_publication_date", "citation_date"],
-  ...[
-    "pubdate",
-    "publishdate",
-    "publish-date",
-    "dc.date.issued",
-    "dcterms.date",
-    "dc.date",
-    "date",
-  ],
-];
+const authorTags = names("author article:author citation_author parsely-author dc.creator");
+const imageTags = names(
+  "og:image:secure_url og:image og:image:url twitter:image twitter:image:src",
+);
+const dateTags = names(`
+  article:published_time article:published og:published_time datepublished video:release_date
+  og:video:release_date music:release_date uploaddate parsely-pub-date citation_publication_date
+  citation_date pubdate publishdate publish-date dc.date.issued dcterms.date dc.date sailthru.date date`);
 
 /** The contents of the meta tags with these names, in the order of the names. */
-export function metaContents({ metas }: ParsedPage, ...names: string[]): string[] {
-  return names.flatMap((wanted) =>
+export function metaContents({ metas }: ParsedPage, ...tags: string[]): string[] {
+  return tags.flatMap((wanted) =>
     metas
       .filter(({ property, name, itemprop }) =>
         [property, name, itemprop].some((key) => key?.toLowerCase() === wanted),
@@ -41,8 +35,8 @@ export function metaContents({ metas }: ParsedPage, ...names: string[]): string[
 
 /** What Open Graph, Twitter cards and plain meta tags say. */
 export function readMetaTags(page: ParsedPage): Statement {
-  const all = (...names: string[]) => metaContents(page, ...names);
-  const first = (...names: string[]) => all(...names)[0];
+  const all = (...tags: string[]) => metaContents(page, ...tags);
+  const first = (...tags: string[]) => all(...tags)[0];
   const type = first("og:type") ?? "";
   const video = first("og:video:secure_url", "og:video:url", "og:video");
   const isVideoFile =
@@ -51,17 +45,15 @@ export function readMetaTags(page: ParsedPage): Statement {
 
   return {
     kind: openGraphKinds.find(([pattern]) => pattern.test(type))?.[1],
-    title: first("og:title", "twitter:title", "citation_title"),
+    title: first("og:title", "twitter:title", "citation_title", "parsely-title"),
     description: first("og:description", "twitter:description", "description"),
     siteName: first("og:site_name", "application-name"),
-    authors: authorTags.map((name) => all(name)).find((authors) => authors.length > 0),
+    authors: [...authorTags].map((name) => all(name)).find((authors) => authors.length > 0),
     handle: first("profile:username"),
     postedAt: all(...dateTags)
       .map((written) => parseDate(written))
       .find(Boolean),
-    imageUrl: first(
-      ...["og:image:secure_url", "og:image", "og:image:url", "twitter:image", "twitter:image:src"],
-    ),
+    imageUrl: first(...imageTags),
     fileUrl: isVideoFile ? video : first("twitter:player:stream", "og:audio"),
     playerUrl: isVideoFile ? undefined : (video ?? first("twitter:player")),
     durationSec: parseDuration(first("video:duration", "og:video:duration", "music:duration")),

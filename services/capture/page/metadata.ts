@@ -4,13 +4,15 @@ import type { ParsedPage } from "@/services/html/parsePage";
 import { chooseAuthor } from "./author";
 import { shownHeadings } from "./shown";
 import type { Statement } from "./statement";
-import { chooseTitle, siteNameTest } from "./title";
+import { chooseTitle, isAmong, siteNameTest, titleParts } from "./title";
 
 /** The best of what a page's sources say. Addresses are absolute. */
 export interface Metadata extends Omit<Statement, "authors"> {
   authorName?: string;
   /** The title was written for sharing this page, and is more than the site's name. */
   hasOwnTitle: boolean;
+  /** The title is also shown as a heading, and is more than the site's name. */
+  hasHeadline: boolean;
   headings: string[];
 }
 
@@ -27,14 +29,16 @@ export function combineMetadata(page: ParsedPage, statements: Statement[]): Meta
   const headings = shownHeadings(page);
   const siteNames = all("siteName").filter((name) => name !== undefined);
   const isSiteName = siteNameTest(page.url, siteNames);
+  const title =
+    chooseTitle([...all("title"), page.title], headings, isSiteName) ?? headings.find(Boolean);
   return {
     kind: first("kind"),
-    title:
-      chooseTitle([...all("title"), page.title], headings, isSiteName) ?? headings.find(Boolean),
-    hasOwnTitle: all("title").some((title) => title && !isSiteName(title)),
+    title,
+    hasOwnTitle: all("title").some((declared) => declared && !isSiteName(declared)),
+    hasHeadline: title !== undefined && !isSiteName(title) && isAmong(title, headings),
     headings,
     description: first("description"),
-    siteName: siteNames[0],
+    siteName: siteNames.flatMap(titleParts)[0],
     authorName: chooseAuthor(all("authors")),
     handle: first("handle"),
     postedAt: first("postedAt"),

@@ -106,7 +106,7 @@ export const gone: Notice = {
     "(oops|sorry|error|404|[\\s,.:!]){0,9}((this|that|the) )?(page|article|post|story|video|content|file|site)? ?(was |is |has been )?" +
       "(not found|(can't|cannot|could not|couldn't) be found|(doesn't|does not|no longer) exists?|(no longer |not |un)available|removed|deleted)( \\(404\\))?",
     "seite nicht gefunden|page (introuvable|non trouvée)|página (no|não) encontrada|pagina non trovata",
-    "страница не найдена|页面不存在|ページが見つかりません(でした)?|페이지를 찾을 수 없습니다",
+    "страница не найдена|.{0,6}页面(不存在|不见了|未找到)|ページが見つかりません(でした)?|페이지를 찾을 수 없습니다",
   ),
   wording: anywhere(
     "(page|article|post|story|video|content) (that )?you('re| are| were)? (looking for|requested|trying to \\w+)[^.]{0,30}(not|n't|no longer|moved|deleted)",

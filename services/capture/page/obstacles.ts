@@ -1,6 +1,7 @@
 import { countWords } from "@/services/capture/article/countWords";
+import type { ExtractedArticle } from "@/services/capture/article/extractArticle";
 
-import { isHomePage, isListing, isSameSite } from "./addresses";
+import { isHomePage, isListing, isPartOfSite } from "./addresses";
 import { challenge, consent, gone, login, type Notice, notices, paywall, refusal } from "./notices";
 import type { Page } from "./page";
 import { shownText } from "./shown";
@@ -10,6 +11,7 @@ import { titleParts } from "./title";
 const BRIEF_WORDS = 120;
 /** Past this length, a notice's title alone proves nothing: "Access denied" may be an essay. */
 const ESSAY_WORDS = 250;
+const LONGEST_NOTICE_WORDS = 500;
 const OPENING_LENGTH = 100;
 /** Publishers declare a paywall also when they serve the whole text. A preview is shorter than this. */
 const PREVIEW_WORDS = 300;
@@ -39,32 +41,42 @@ const noticeWorded = (text: string) => notices.find(({ wording }) => wording.tes
 
 function byRedirect({ link, url }: Page): Notice | undefined {
   if (noticeAt(link)) return undefined;
-  const isSentHome = isHomePage(url) && !isListing(link) && isSameSite(url, link);
+  const isSentHome = isHomePage(url) && !isListing(link) && isPartOfSite(link, url);
   return isSentHome ? gone : noticeAt(url);
 }
 
-/** A page without an article is judged by all that it shows, if that is little. */
-function byBareContent({ parsed, metadata }: Page): Notice | undefined {
-  const text = shownText(parsed);
-  const notice = countWords(text) < BRIEF_WORDS ? noticeWorded(text) : undefined;
-  // Players and apps often show nothing but a cookie banner and a login prompt.
-  const isBanner = metadata.hasOwnTitle && (notice === consent || notice === login);
-  return isBanner && metadata.kind !== "article" ? undefined : notice;
+/** Among several headings, one may be a cookie banner's. */
+function byTitle({ parsed, metadata: { title, headings } }: Page): Notice | undefined {
+  return noticeTitled(parsed.title, title, headings.length === 1 ? headings[0] : undefined);
 }
 
-function byContent(page: Page): Notice | undefined {
-  const { parsed, metadata, article } = page;
-  const titled = noticeTitled(parsed.title, metadata.title, ...metadata.headings.slice(0, 1));
-  if (!article) return titled ?? byBareContent(page);
+/** A page without an article is judged by its title, and by all that it shows if that is little. */
+function byBarePage(page: Page): Notice | undefined {
+  const { kind, hasOwnTitle, fileUrl, playerUrl } = page.metadata;
+  if (hasOwnTitle && (fileUrl || playerUrl)) return undefined;
+  const text = shownText(page.parsed);
+  const worded = countWords(text) < BRIEF_WORDS ? noticeWorded(text) : undefined;
+  // Apps and home pages often show little but a cookie banner and a login prompt.
+  const mayHaveBanner = isListing(page.url) || (hasOwnTitle && kind !== "article");
+  const isBanner = mayHaveBanner && (worded === consent || worded === login);
+  return byTitle(page) ?? (isBanner ? undefined : worded);
+}
 
-  const { text, wordCount } = article;
-  const isSigned = Boolean(metadata.postedAt ?? metadata.authorName ?? article.byline);
-  if (wordCount < BRIEF_WORDS) {
-    return titled ?? noticeWorded(isSigned ? text.slice(0, OPENING_LENGTH) : text);
+/** Readability takes any few paragraphs for an article, those of a notice too. */
+function byText(page: Page, { text, wordCount, byline }: ExtractedArticle): Notice | undefined {
+  const { postedAt, authorName, hasHeadline } = page.metadata;
+  const isSigned = Boolean(postedAt ?? authorName ?? byline);
+  const titled = byTitle(page);
+  const opening = noticeWorded(text.slice(0, OPENING_LENGTH));
+
+  if (wordCount < BRIEF_WORDS) return isSigned ? opening : (titled ?? noticeWorded(text));
+  if (titled && !isSigned) {
+    return wordCount < ESSAY_WORDS || titled.wording.test(plain(text)) ? titled : undefined;
   }
-  if (isSigned || !titled) return undefined;
-  return wordCount < ESSAY_WORDS || titled.wording.test(plain(text)) ? titled : undefined;
+  return hasHeadline || wordCount > LONGEST_NOTICE_WORDS ? undefined : opening;
 }
+
+const byContent = (page: Page) => (page.article ? byText(page, page.article) : byBarePage(page));
 
 /** The wall, challenge or notice that was served in place of the page, whatever its status. */
 export function findObstacle(page: Page): Notice | undefined {

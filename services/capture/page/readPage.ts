@@ -9,14 +9,15 @@ import { readOembed } from "./oembed";
 import type { Page } from "./page";
 import type { PageKind, Statement } from "./statement";
 
-/** JSON-LD is the more exact about what a page is and who wrote it. Tags are written to be shown. */
+/** In order of trust. Tags are written to be shown, but JSON-LD is more exact about who and when. */
 function statementsOf(parsed: ParsedPage): Statement[] {
-  const jsonLd = readJsonLd(parsed.jsonLd);
   const tags = readMetaTags(parsed);
-  const isEmbeddedInArticle = tags.kind === "article" && jsonLd.kind !== "episode";
-  const title = jsonLd.kind === "profile" ? jsonLd.title : undefined;
-  const kind = isEmbeddedInArticle && !title ? "article" : jsonLd.kind;
-  return [{ kind, title, authors: jsonLd.authors }, tags, jsonLd];
+  const jsonLd = readJsonLd(parsed.jsonLd);
+  const { kind, authors, postedAt } = jsonLd;
+  if (kind === "profile") return [jsonLd, tags];
+  // An article's JSON-LD may describe only a video or a product that it shows.
+  const isAboutAPart = tags.kind === "article" && (kind === "video" || kind === "link");
+  return isAboutAPart ? [tags] : [{ kind, authors, postedAt }, tags, jsonLd];
 }
 
 const isComplete = ({ hasOwnTitle, authorName, imageUrl }: Metadata) =>

@@ -1,10 +1,10 @@
-import { type AnyNode, type Element, hasChildren, isTag, isText } from "domhandler";
-import { findAll, textContent } from "domutils";
+import { type AnyNode, hasChildren, isTag, isText } from "domhandler";
+import { findAll } from "domutils";
 
-import { parseDate } from "@/lib/parseDate";
-import { collapseSpaces, isInside, names } from "@/services/html/nodes";
+import { collapseSpaces, names } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
+const MOST_HEADINGS = 20;
 const NOT_CONTENT = names("aside footer nav noscript script select style svg template title");
 
 function textOf(node: AnyNode): string {
@@ -19,17 +19,7 @@ export function shownText({ tree }: ParsedPage): string {
 }
 
 export function shownHeadings({ tree }: ParsedPage): string[] {
-  return findAll(({ name }) => name === "h1", tree.children).map((heading) =>
-    collapseSpaces(textOf(heading)),
-  );
-}
-
-const isPublishDate = ({ attribs }: Element) =>
-  attribs.itemprop?.includes("datePublished") || "pubdate" in attribs;
-
-/** The date that the page marks as its own. A bare `<time>` outside the article may be anything's. */
-export function shownDate({ tree }: ParsedPage): number | undefined {
-  const dates = findAll((element) => element.name === "time" || isPublishDate(element), [tree]);
-  const own = dates.find(isPublishDate) ?? dates.find((date) => isInside(date, "article"));
-  return own && parseDate(own.attribs.datetime ?? own.attribs.content ?? textContent(own));
+  return findAll(({ name }) => name === "h1", tree.children)
+    .slice(0, MOST_HEADINGS)
+    .map((heading) => collapseSpaces(textOf(heading)));
 }

@@ -35,15 +35,22 @@ function withoutSiteName(title: string, isSiteName: (text: string) => boolean): 
   return pieces.length > 1 && isSiteName(pieces[0] ?? "") ? pieces.slice(2).join("") : title;
 }
 
+/** Case and punctuation aside, since a heading often has finer quotes than the title. */
+export function isAmong(text: string, others: string[]): boolean {
+  return lettersOf(text) !== "" && others.map(lettersOf).includes(lettersOf(text));
+}
+
 /** The start of a title that the page also shows as a heading, which leaves out any section. */
 function partShownAsHeading(title: string, headings: string[]): string | undefined {
   const pieces = title.split(separator);
   return pieces
     .map((_piece, index) => pieces.slice(0, index + 1).join(""))
-    .findLast((start, index) => index % 2 === 0 && headings.includes(lettersOf(start)));
+    .findLast((start, index) => index % 2 === 0 && isAmong(start, headings));
 }
 
 const LONGEST_TITLE = 500;
+/** After a whole title, a few words behind a bar are a section or an undeclared site name. */
+const labelsAfterBar = /^([^|]{20,}?)( \| [^|]{1,25})+$/;
 
 /** The first candidate that a heading confirms, or else the first that is more than the site's name. */
 export function chooseTitle(
@@ -54,10 +61,9 @@ export function chooseTitle(
   const titles = candidates
     // Many sites escape their titles twice.
     .map((candidate = "") => collapseSpaces(decodeHTMLStrict(candidate)).slice(0, LONGEST_TITLE))
-    .map((title) => withoutSiteName(title, isSiteName))
+    .map((title) => withoutSiteName(title, isSiteName).trim())
     .filter((title) => title !== "");
   const ownTitles = titles.filter((title) => !isSiteName(title));
-  const shown = headings.map(lettersOf).filter((letters) => letters !== "");
-  const confirmed = ownTitles.map((title) => partShownAsHeading(title, shown)).find(Boolean);
-  return confirmed ?? ownTitles[0] ?? titles[0];
+  const confirmed = ownTitles.map((title) => partShownAsHeading(title, headings)).find(Boolean);
+  return confirmed ?? ownTitles[0]?.replace(labelsAfterBar, "$1") ?? titles[0];
 }
