@@ -25,5 +25,8 @@ export interface WebFrameProps {
   ref?: Ref<WebFrameHandle>;
 }
 
-/** The web view, which fills its parent. Like the other device parts, the entry point supplies it. */
+/**
+ * The web view. It fills its parent, whose colour shows through a page with no background. Like the
+ * other device parts, the entry point supplies it.
+ */
 export const WebFrameContext = createContext<ComponentType<WebFrameProps> | null>(null);
