@@ -11,10 +11,12 @@ CREATE TABLE `feeds` (
 	`hidden_from_home` integer DEFAULT false NOT NULL,
 	`updated_at` integer NOT NULL,
 	`locked` integer DEFAULT false NOT NULL,
+	`lock_claims` text DEFAULT '[]' NOT NULL,
 	`lock_updated_at` integer NOT NULL,
 	`position` integer NOT NULL,
 	`position_updated_at` integer NOT NULL,
-	`deleted_at` integer
+	`deleted_at` integer,
+	`deletion_updated_at` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `membership_removals` (
@@ -40,6 +42,25 @@ CREATE TABLE `memberships` (
 --> statement-breakpoint
 CREATE INDEX `memberships_by_saved` ON `memberships` (`feed_id`,`saved_at`,`item_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `memberships_by_posted` ON `memberships` (`feed_id`,`posted_at`,`saved_at`,`item_id`,`kind`);--> statement-breakpoint
+CREATE TABLE `import_batches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`import_id` text NOT NULL,
+	`new_links` integer NOT NULL,
+	`links` text NOT NULL,
+	FOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL,
+	`state` text NOT NULL,
+	`media_mode` text NOT NULL,
+	`links` integer NOT NULL,
+	`duplicates` integer NOT NULL,
+	`skipped` integer NOT NULL,
+	`over_limit` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `articles` (
 	`item_id` text PRIMARY KEY NOT NULL,
 	`word_count` integer NOT NULL,
@@ -159,4 +180,47 @@ CREATE TABLE `settings` (
 	`sync_enabled` integer DEFAULT false NOT NULL,
 	`sync_media` integer DEFAULT false NOT NULL,
 	`last_sync_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `extended_copies` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sync_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`weight` integer DEFAULT 0 NOT NULL,
+	`current_weight` integer DEFAULT 0 NOT NULL,
+	`holds_purged` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_entries` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`weight` integer NOT NULL,
+	`is_tombstone` integer DEFAULT false NOT NULL,
+	`is_current` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`kind`, `id`, `batch_id`),
+	FOREIGN KEY (`batch_id`) REFERENCES `sync_batches`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sync_entries_by_batch` ON `sync_entries` (`batch_id`);--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`path` text PRIMARY KEY NOT NULL,
+	`is_stored` integer DEFAULT false NOT NULL,
+	`is_released` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sync_files_by_state` ON `sync_files` (`is_released`,`is_stored`,`path`);--> statement-breakpoint
+CREATE TABLE `sync_queue` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`revision` integer DEFAULT 1 NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`device_id` text NOT NULL,
+	`place` text
 );

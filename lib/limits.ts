@@ -15,7 +15,11 @@ export const limits = {
   thumbnailEdge: 640,
   snapshotAssets: 200,
   importFileBytes: 50 * MB,
+  /** The text inside an imported ZIP. */
+  importUnpackedBytes: 100 * MB,
   importLinks: 5000,
+  /** One ZIP of an export. jszip holds its input in memory and writes no Zip64. */
+  exportPart: { bytes: 100 * MB, files: 10_000 },
   /** How long an item waits in Recently deleted. */
   deletedDays: 30,
   /** A list with more items shows "999+". */

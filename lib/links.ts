@@ -18,14 +18,16 @@ export function parseWebUrl(address: string, base?: string): URL | null {
 const linkSchema = string()
   .required()
   .max(limits.urlLength)
-  .matches(/^https?:\/\/[^\s/\\]\S*$/)
+  // U+FFFD stands for a character that was lost in decoding, so the address is lost too.
+  .matches(/^https?:\/\/(?![/\\])[^\s\p{Cc}\ufffd]+$/u)
   .test((link) => parseWebUrl(link) !== null);
 
 const HOST = "(?:[\\p{L}\\p{N}-]{1,63}\\.){1,10}[a-z]{2,24}(?::\\d+)?";
 /** Without a scheme, only "www.…" and "host.tld/…" count: "notes.txt" is not a link. */
 const BARE_START = `(?:www\\.${HOST}|${HOST}/)`;
-/** A link ends at white space, quotes, angle brackets or full-width punctuation. */
-const REST = '[^\\s<>"`“”‘’«»…\\u200b，。；：！？、【】《》「」『』（）]*';
+/** A link ends at white space, invisible marks, quotes, angle brackets or full-width punctuation. */
+const REST =
+  '[^\\s\\p{Cc}\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060-\\u2069\\ufffc<>"`“”‘’«»…，。；：！？、【】《》「」『』（）]*';
 
 const bareLink = new RegExp(`^${BARE_START}`, "iu");
 const linkInText = new RegExp(
@@ -39,7 +41,7 @@ const linkInText = new RegExp(
  */
 export function toLink(value: string): string | null {
   const written = value.trim();
-  const whole = bareLink.test(written) ? `https://${written}` : written;
+  const whole = bareLink.test(written) ? written.replace(/^([^/?#]+)\/?/, "https://$1/") : written;
   const link = whole.replace(
     /^(https?:\/\/)([^/?#]*@)?([^/?#]*)/i,
     (_start, scheme: string, login = "", host: string) =>
@@ -61,15 +63,15 @@ function withoutSurroundings(candidate: string): string {
       break;
     }
   }
-  while (end > 0 && ".,;:!?'*|".includes(candidate.charAt(end - 1))) end -= 1;
+  while (end > 0 && ".,;:!?'*|([".includes(candidate.charAt(end - 1))) end -= 1;
   return candidate.slice(0, end);
 }
 
 /** The valid links in shared, pasted or typed text, in order and each once. */
 export function findLinks(text: string): string[] {
   const links = new Set<string>();
-  // Links that only a comma, a semicolon or Markdown's "](" keeps apart are still two.
-  const spaced = text.replace(/([,;|]|\]\()(?=https?:\/\/)/gi, "$1 ");
+  // Links that only a comma, a semicolon, a bar or a bracket keeps apart are still two.
+  const spaced = text.replace(/([,;|([])(?=https?:\/\/)/gi, "$1 ");
   for (const [candidate] of spaced.matchAll(linkInText)) {
     const link = toLink(withoutSurroundings(candidate));
     if (link) links.add(link);

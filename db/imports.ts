@@ -1,0 +1,96 @@
+import { and, count, desc, eq, isNull, ne, sum } from "drizzle-orm";
+
+import type { Database } from "./database";
+import type { ItemRow } from "./items";
+import { fetchJobs, importBatches, imports, items } from "./schema";
+
+export type Import = typeof imports.$inferSelect;
+export type ImportBatch = typeof importBatches.$inferSelect;
+export type NewBatch = Pick<ImportBatch, "links" | "newLinks">;
+
+export interface ImportProgress extends Import {
+  /** Links that were fetched, or found to be gone. */
+  done: number;
+  /** Links whose site did not answer. They are tried again when the app next comes online. */
+  unreachable: number;
+}
+
+export function insertImport(tx: Database, started: Import, batches: NewBatch[]): void {
+  tx.insert(imports).values(started).run();
+  for (const batch of batches) {
+    tx.insert(importBatches)
+      .values({ ...batch, importId: started.id })
+      .run();
+  }
+}
+
+export function setImportState(tx: Database, id: string, state: Import["state"]): void {
+  tx.update(imports).set({ state }).where(eq(imports.id, id)).run();
+  tx.update(fetchJobs)
+    .set({ isPaused: state !== "running" })
+    .where(eq(fetchJobs.importId, id))
+    .run();
+}
+
+export function removeImport(db: Database, id: string): void {
+  db.delete(imports).where(eq(imports.id, id)).run();
+}
+
+export function findCancelledImport(db: Database): Import | undefined {
+  return db.select().from(imports).where(eq(imports.state, "cancelled")).get();
+}
+
+export function nextBatch(db: Database): { batch: ImportBatch; owner: Import } | undefined {
+  return db
+    .select({ batch: importBatches, owner: imports })
+    .from(importBatches)
+    .innerJoin(imports, eq(imports.id, importBatches.importId))
+    .orderBy(importBatches.id)
+    .limit(1)
+    .get();
+}
+
+export function removeBatch(db: Database, id: number): void {
+  db.delete(importBatches).where(eq(importBatches.id, id)).run();
+}
+
+export function queuedItems(
+  db: Database,
+  importId: string,
+  limit: number,
+): Pick<ItemRow, "id" | "status">[] {
+  return db
+    .select({ id: items.id, status: items.status })
+    .from(fetchJobs)
+    .innerJoin(items, eq(items.id, fetchJobs.itemId))
+    .where(eq(fetchJobs.importId, importId))
+    .limit(limit)
+    .all();
+}
+
+function withProgress(db: Database, started: Import): ImportProgress {
+  const batched = db
+    .select({ links: sum(importBatches.newLinks).mapWith(Number) })
+    .from(importBatches)
+    .where(eq(importBatches.importId, started.id))
+    .get();
+  const { queued, due } = db
+    .select({ queued: count(), due: count(fetchJobs.dueAt) })
+    .from(fetchJobs)
+    .innerJoin(items, eq(items.id, fetchJobs.itemId))
+    .where(and(eq(fetchJobs.importId, started.id), isNull(items.deletedAt)))
+    .get() ?? { queued: 0, due: 0 };
+  const left = queued + (batched?.links ?? 0);
+  return { ...started, done: Math.max(started.links - left, 0), unreachable: queued - due };
+}
+
+/** Newest first. It tells how far each import has come, and nothing of any item. */
+export function listImports(db: Database): ImportProgress[] {
+  return db
+    .select()
+    .from(imports)
+    .where(ne(imports.state, "cancelled"))
+    .orderBy(desc(imports.startedAt))
+    .all()
+    .map((started) => withProgress(db, started));
+}
