@@ -9,8 +9,9 @@ import { contentsOf } from "./contents";
 import { judgeKind } from "./kind";
 import { metaContents } from "./metaTags";
 import { gone, type Notice, parked, paywall } from "./notices";
-import { findObstacle, isCutByPaywall, noticeAt, noticeTitled } from "./obstacles";
+import { findObstacle, noticeAt, noticeTitled } from "./obstacles";
 import type { Page } from "./page";
+import { isCutByPaywall } from "./paywall";
 import type { PageKind } from "./statement";
 
 const EMPTY = "The page has nothing that could be saved.";

@@ -14,6 +14,11 @@ describe("the title", () => {
     ],
     ["loses the site's name at its end", { title: "Tides – Shore Notes", meta: site }, "Tides"],
     ["loses the site's name at its start", { title: "Shore Notes | Tides", meta: site }, "Tides"],
+    [
+      "is the heading if only the site is named",
+      { title: "Example", body: "<h1>Tides</h1>" },
+      "Tides",
+    ],
     ["loses the site's host", { title: "Tides - Example.com" }, "Tides"],
     [
       "ends where the heading does",

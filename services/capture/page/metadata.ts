@@ -1,6 +1,7 @@
 import { parseWebUrl } from "@/lib/links";
 import type { ParsedPage } from "@/services/html/parsePage";
 
+import { isHomePage } from "./addresses";
 import { chooseAuthor } from "./author";
 import { shownHeadings } from "./shown";
 import type { Statement } from "./statement";
@@ -29,13 +30,17 @@ export function combineMetadata(page: ParsedPage, statements: Statement[]): Meta
   const headings = shownHeadings(page);
   const siteNames = all("siteName").filter((name) => name !== undefined);
   const isSiteName = siteNameTest(page.url, siteNames);
-  const title =
-    chooseTitle([...all("title"), page.title], headings, isSiteName) ?? headings.find(Boolean);
+  const title = chooseTitle([...all("title"), page.title], headings, isSiteName);
+  const isTitled = title !== undefined && !isSiteName(title);
+  // The site's name is the right title for its home page alone.
+  const heading = isHomePage(new URL(page.url))
+    ? undefined
+    : headings.find((text) => text && !isSiteName(text));
   return {
     kind: first("kind"),
-    title,
+    title: isTitled ? title : (heading ?? title),
     hasOwnTitle: all("title").some((declared) => declared && !isSiteName(declared)),
-    hasHeadline: title !== undefined && !isSiteName(title) && isAmong(title, headings),
+    hasHeadline: isTitled && isAmong(title, headings),
     headings,
     description: first("description"),
     siteName: siteNames.flatMap(titleParts)[0],

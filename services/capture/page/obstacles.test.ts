@@ -11,7 +11,7 @@ import {
 } from "@/test/fakes/Fetcher";
 import { html, redirect } from "@/test/fakes/Web";
 
-import { challenge, consent, gone, login, parked, paywall, refusal } from "./notices";
+import { challenge, consent, gone, login, parked, refusal } from "./notices";
 
 const link = "https://example.com/tides";
 const prose = articleParagraphs.map((paragraph) => `<p>${paragraph}</p>`).join("");
@@ -53,6 +53,16 @@ describe("a notice in place of the page is neither content nor a title", () => {
     [
       "a soft 404 with suggestions",
       page({ title: "Page not found | Shore Notes", body: prose }),
+      gone,
+    ],
+    [
+      "a soft 404 that names the site's author",
+      articlePage({ title: "Not found", meta: { author: "Fern" } }),
+      gone,
+    ],
+    [
+      "a long soft 404 that asks not to be indexed",
+      articlePage({ title: "404", meta: { robots: "noindex" }, body: prose }),
       gone,
     ],
     ["a removal", page({ title: "Shore Notes", body: "This post has been removed." }), gone],
@@ -153,27 +163,5 @@ describe("a real page is saved", () => {
     ],
   ])("%s", async (_name, answer) => {
     expect((await fetchPage(answer)).status).toBe("saved");
-  });
-});
-
-describe("a paywall", () => {
-  const jsonLd = { "@type": "NewsArticle", isAccessibleForFree: "False" };
-
-  test("that is declared leaves the preview as a partial article", async () => {
-    const capture = await fetchPage(articlePage({ jsonLd }));
-
-    expect(capture).toMatchObject({ kind: "article", status: "partial", error: paywall.reason });
-  });
-
-  test("that is declared does not mark an article that came whole", async () => {
-    expect((await fetchPage(articlePage({ jsonLd, body: prose.repeat(3) }))).status).toBe("saved");
-  });
-
-  test("that only shows a prompt is noticed too", async () => {
-    const capture = await fetchPage(
-      articlePage({ body: "<div>Subscribe to continue reading.</div>" }),
-    );
-
-    expect(capture).toMatchObject({ status: "partial", error: paywall.reason });
   });
 });

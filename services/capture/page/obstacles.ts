@@ -2,9 +2,11 @@ import { countWords } from "@/services/capture/article/countWords";
 import type { ExtractedArticle } from "@/services/capture/article/extractArticle";
 
 import { isHomePage, isListing, isPartOfSite } from "./addresses";
+import { metaContents } from "./metaTags";
 import { challenge, consent, gone, login, type Notice, notices, paywall, refusal } from "./notices";
 import type { Page } from "./page";
 import { shownText } from "./shown";
+import { isMadeOfTeasers } from "./teasers";
 import { titleParts } from "./title";
 
 /** Notices are brief. A longer text that uses their words is talking about them. */
@@ -13,9 +15,7 @@ const BRIEF_WORDS = 120;
 const ESSAY_WORDS = 250;
 const LONGEST_NOTICE_WORDS = 500;
 const OPENING_LENGTH = 100;
-/** Publishers declare a paywall also when they serve the whole text. A preview is shorter than this. */
-const PREVIEW_WORDS = 300;
-const ENDING_LENGTH = 300;
+const FIRST_SCREEN_LENGTH = 400;
 
 const statusNotices: Record<number, Notice> = {
   401: login,
@@ -62,18 +62,28 @@ function byBarePage(page: Page): Notice | undefined {
   return byTitle(page) ?? (isBanner ? undefined : worded);
 }
 
-/** Readability takes any few paragraphs for an article, those of a notice too. */
-function byText(page: Page, { text, wordCount, byline }: ExtractedArticle): Notice | undefined {
-  const { postedAt, authorName, hasHeadline } = page.metadata;
-  const isSigned = Boolean(postedAt ?? authorName ?? byline);
-  const titled = byTitle(page);
-  const opening = noticeWorded(text.slice(0, OPENING_LENGTH));
+/** Whether a page that is titled like a notice gives any other sign of being one. */
+function bearsOutTitle(page: Page, article: ExtractedArticle, titled: Notice): boolean {
+  return (
+    article.wordCount < ESSAY_WORDS ||
+    titled.wording.test(plain(shownText(page.parsed).slice(0, FIRST_SCREEN_LENGTH))) ||
+    metaContents(page.parsed, "robots").some((rules) => /noindex/i.test(rules)) ||
+    isMadeOfTeasers(page, article.text)
+  );
+}
 
-  if (wordCount < BRIEF_WORDS) return isSigned ? opening : (titled ?? noticeWorded(text));
-  if (titled && !isSigned) {
-    return wordCount < ESSAY_WORDS || titled.wording.test(plain(text)) ? titled : undefined;
-  }
-  return hasHeadline || wordCount > LONGEST_NOTICE_WORDS ? undefined : opening;
+/** Readability takes any few paragraphs for an article, those of a notice too. */
+function byText(page: Page, article: ExtractedArticle): Notice | undefined {
+  const { text, wordCount } = article;
+  const { kind, postedAt, authorName, hasHeadline } = page.metadata;
+  // An author alone proves nothing, as many sites name one on every page.
+  const isSigned = postedAt !== undefined || (kind === "article" && authorName !== undefined);
+  const titled = byTitle(page);
+  if (titled && !isSigned) return bearsOutTitle(page, article, titled) ? titled : undefined;
+
+  const opening = text.slice(0, OPENING_LENGTH);
+  if (wordCount < BRIEF_WORDS) return noticeWorded(isSigned ? opening : text);
+  return hasHeadline || wordCount > LONGEST_NOTICE_WORDS ? undefined : noticeWorded(opening);
 }
 
 const byContent = (page: Page) => (page.article ? byText(page, page.article) : byBarePage(page));
@@ -86,13 +96,4 @@ export function findObstacle(page: Page): Notice | undefined {
   if (status === 202 && !article) return challenge;
   const isDatedArticle = article !== null && metadata.kind === "article" && metadata.postedAt;
   return (isDatedArticle ? undefined : byRedirect(page)) ?? byContent(page);
-}
-
-/** Whether only the start of an article was served, or none of it. */
-export function isCutByPaywall({ parsed, metadata, article }: Page): boolean {
-  if (!article) return metadata.isPaywalled === true;
-  if (paywall.wording.test(article.text.slice(-ENDING_LENGTH))) return true;
-  const isShort = article.wordCount < PREVIEW_WORDS;
-  if (metadata.isPaywalled && isShort) return true;
-  return (metadata.isPaywalled || isShort) && paywall.wording.test(shownText(parsed));
 }

@@ -4,6 +4,8 @@ import { findAll } from "domutils";
 import { collapseSpaces, names } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
+import { LONGEST_TITLE } from "./title";
+
 const MOST_HEADINGS = 20;
 const NOT_CONTENT = names("aside footer nav noscript script select style svg template title");
 
@@ -21,5 +23,5 @@ export function shownText({ tree }: ParsedPage): string {
 export function shownHeadings({ tree }: ParsedPage): string[] {
   return findAll(({ name }) => name === "h1", tree.children)
     .slice(0, MOST_HEADINGS)
-    .map((heading) => collapseSpaces(textOf(heading)));
+    .map((heading) => collapseSpaces(textOf(heading)).slice(0, LONGEST_TITLE));
 }

@@ -48,7 +48,7 @@ function partShownAsHeading(title: string, headings: string[]): string | undefin
     .findLast((start, index) => index % 2 === 0 && isAmong(start, headings));
 }
 
-const LONGEST_TITLE = 500;
+export const LONGEST_TITLE = 500;
 /** After a whole title, a few words behind a bar are a section or an undeclared site name. */
 const labelsAfterBar = /^([^|]{20,}?)( \| [^|]{1,25})+$/;
 
