@@ -1,3 +1,5 @@
+import { escapeAttribute } from "entities";
+
 import {
   type Findings,
   type Platform,
@@ -78,3 +80,6 @@ export async function crashesOnDamage<Fixture extends object>(
   }
   return crashes;
 }
+
+/** JSON as a page writes it inside a double-quoted attribute. */
+export const inAttribute = (value: unknown): string => escapeAttribute(JSON.stringify(value) ?? "");

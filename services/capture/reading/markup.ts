@@ -11,8 +11,19 @@ export function parseMarkup(html: string): Document {
   return parseHTML(html).document;
 }
 
+/** An element that holds a piece of HTML, such as a post's body. */
+export function parseFragment(html = ""): Element {
+  const holder = parseMarkup("<html></html>").createElement("div");
+  holder.innerHTML = html;
+  return holder;
+}
+
 export function selectAll(within: Markup, selector: string): Element[] {
   return within ? [...within.querySelectorAll(selector)] : [];
+}
+
+export function removeAll(within: Markup, selector: string): void {
+  for (const element of selectAll(within, selector)) element.remove();
 }
 
 /** The first match's text, on one line. */

@@ -3,8 +3,18 @@ export const reasons = {
   deleted: "This post was deleted or is no longer public.",
   needsLogin: "This is only shown to people who are logged in.",
   noProfile: "This profile doesn't exist or is no longer public.",
+  onlyHandle: "The profile's details aren't shown without a login.",
   textCut: "Only the start of the text is shown without a login.",
   noMedia: "Any photos or videos in this post couldn't be reached.",
+  someMedia: "Some of the photos or videos aren't offered without a login.",
   noVideo: "The video isn't offered as a file.",
   noQuote: "The quoted post is no longer available.",
 } as const;
+
+/** The first reason that applies, as in `reasonFor({ noVideo: hasPlayer && !file })`. */
+export function reasonFor(
+  losses: Partial<Record<keyof typeof reasons, boolean>>,
+): string | undefined {
+  const applies = new Map(Object.entries(losses));
+  return Object.entries(reasons).find(([name]) => applies.get(name))?.[1];
+}

@@ -19,6 +19,9 @@ export const asBrowser = {
 /** For pages that give a browser an empty shell for its scripts to fill. */
 export const asApp = { headers: { "User-Agent": "Tuckaway/1.0" } } satisfies RequestOptions;
 
+/** `mediaHeaders` for hosts that answer with a viewer page when HTML is welcome. */
+export const filesOnly = { Accept: "image/*, video/*, */*;q=0.5" };
+
 /** Reads the body whatever the status, since a refusal often says why. Undefined unless JSON. */
 export async function getJson<T>(
   http: Http,
@@ -63,11 +66,15 @@ export async function firstFound(
 }
 
 /** A short link that is a plain redirect. The page at its end is not read. */
-export function redirectingLink(kind: ShortLink["kind"], url: URL): ShortLink {
+export function redirectingLink(
+  kind: ShortLink["kind"],
+  url: URL,
+  options?: RequestOptions,
+): ShortLink {
   return {
     kind,
     async resolve(http) {
-      const response = await http.open(url.href);
+      const response = await http.open(url.href, options);
       response.discard();
       return response.url;
     },

@@ -3,6 +3,7 @@ import type { Findings } from "@/services/capture/platforms/platform";
 import {
   count,
   date,
+  distinctLinks,
   linkTo,
   list,
   type Read,
@@ -60,14 +61,14 @@ export async function toFindings(http: Http, post: Post): Promise<Findings> {
     counts: { likes: post.likeCount, reposts: post.repostCount, replies: post.replyCount },
     // Feeds, lists and starter packs are embedded as quotes are, but have no `value`.
     quotedItem: quote?.value && (await toQuote(http, quote)),
-    links: [
+    links: distinctLinks([
       ...linkTo(card?.uri, {
         title: card?.title,
         description: card?.description,
         imageUrl: card?.thumb,
       }),
-      ...labelledLinks(post.record).filter((link) => link.url !== card?.uri),
-    ],
+      ...labelledLinks(post.record),
+    ]),
     error: isQuoteGone ? reasons.noQuote : undefined,
   };
 }

@@ -6,6 +6,7 @@ import {
   numeric,
   type Read,
   shape,
+  showsAddress,
   webUrl,
 } from "@/services/capture/reading";
 
@@ -34,15 +35,11 @@ function linksIn({ text = "", facets = [] }: PostRecord) {
     .sort((a, b) => a.start - b.start);
 }
 
-/** Apps write a link as "example.com/a-long-pa...", without its scheme or its end. */
-function isShortened({ url, label }: { url: string; label: string }): boolean {
-  return label.includes(".") && url.includes(label.replace(/(\.\.\.|…)$/, ""));
-}
-
 export function textWithWholeLinks(record: PostRecord = {}): string | undefined {
   let text = record.text ?? "";
+  const addresses = linksIn(record).filter(({ label, url }) => showsAddress(label, url));
   // From the last, so that the offsets of the others stay true.
-  for (const { url, start, end } of linksIn(record).filter(isShortened).reverse()) {
+  for (const { url, start, end } of addresses.reverse()) {
     text = text.slice(0, start) + url + text.slice(end);
   }
   return text.trim() || undefined;
@@ -51,6 +48,6 @@ export function textWithWholeLinks(record: PostRecord = {}): string | undefined 
 /** Links behind ordinary words, which plain text has no way to hold. */
 export function labelledLinks(record: PostRecord = {}): CapturedLink[] {
   return linksIn(record)
-    .filter((link) => !isShortened(link))
+    .filter(({ label, url }) => !showsAddress(label, url))
     .map(({ url, label }) => ({ url, title: label || undefined }));
 }

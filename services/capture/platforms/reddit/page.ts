@@ -1,0 +1,48 @@
+import { parseDate } from "@/lib/parseDate";
+import { type Findings, Unavailable } from "@/services/capture/platforms/platform";
+import {
+  asBrowser,
+  count,
+  optional,
+  parseMarkup,
+  read,
+  reasons,
+  text,
+  toWebUrl,
+} from "@/services/capture/reading";
+import { createCookieJar } from "@/services/http/cookies";
+import type { Http } from "@/services/http/http";
+
+import { contentOf, isDeletedTitle, type PostAddress, postUrl } from "./post";
+
+export async function fromPage(http: Http, address: PostAddress): Promise<Findings | null> {
+  const url = postUrl(address);
+  const headers = { ...asBrowser.headers, Cookie: await visitorCookies(http, url) };
+  const response = await http.getText(url, { headers });
+  const post = parseMarkup(response.text).querySelector(`shreddit-post[id="t3_${address.id}"]`);
+  const attribute = (name: string) => read(text, post?.getAttribute(name));
+  if (!post || !attribute("post-title")) return null;
+  if (isDeletedTitle(attribute("post-title"))) throw new Unavailable(reasons.deleted);
+
+  return {
+    ...contentOf(post, address.id, toWebUrl(attribute("content-href"))),
+    title: attribute("post-title"),
+    authorHandle: attribute("author"),
+    postedAt: parseDate(attribute("created-timestamp")),
+    contentWarning: post.hasAttribute("nsfw") ? "Adult content" : undefined,
+    counts: {
+      likes: read(count, attribute("score")),
+      replies: read(count, attribute("comment-count")),
+    },
+  };
+}
+
+/** The page is served to visitors who hold the anonymous cookies that the old front page sets. */
+async function visitorCookies(http: Http, url: string): Promise<string> {
+  const front = await optional(http.open("https://old.reddit.com/", asBrowser));
+  if (!front) return "";
+  front.discard();
+  const jar = createCookieJar();
+  jar.keep(new URL(front.url), front.headers["set-cookie"]);
+  return jar.pairsFor(new URL(url)).join("; ");
+}

@@ -1,0 +1,98 @@
+import { parseDate } from "@/lib/parseDate";
+import type { Findings, Platform } from "@/services/capture/platforms/platform";
+import {
+  asApp,
+  firstFound,
+  getJson,
+  isHost,
+  linesAt,
+  metaTag,
+  parseFragment,
+  parseMarkup,
+  reasons,
+  redirectingLink,
+  shape,
+  text,
+  textAt,
+  toWebUrl,
+  withQuery,
+} from "@/services/capture/reading";
+import type { Http } from "@/services/http/http";
+
+import { fromEmbed } from "./embed";
+
+const HOSTS = ["x.com", "mobile.x.com", "twitter.com", "mobile.twitter.com", "m.twitter.com"];
+const postPath = /^(?:\/i\/web|\/\w+)?\/status(?:es)?\/(\d+)/;
+const profilePath = /^\/@?(\w{1,15})(?:\/(?:with_replies|media|highlights))?\/?$/;
+const ownPages =
+  /^(home|i|search|explore|hashtag|settings|messages|notifications|compose|intent|share|login|logout|signup|tos|privacy|jobs)$/i;
+
+const oEmbedSchema = shape({ url: text, author_name: text, author_url: text, html: text });
+
+export const x: Platform = {
+  name: "X",
+  wallTitle: /^(X|Twitter|X \(formerly Twitter\)|Log in to X.*|X\. It.s what.s happening.*)$/,
+  match(url) {
+    // A browser is given a page in place of the redirect.
+    if (isHost(url, "t.co")) return redirectingLink("link", url, asApp);
+    if (!isHost(url, ...HOSTS)) return null;
+
+    const id = url.pathname.match(postPath)?.[1];
+    if (id) {
+      // The handle in a post's link may be old or wrong. Only the id counts.
+      const canonicalUrl = `https://x.com/i/status/${id}`;
+      return {
+        kind: "post",
+        canonicalUrl,
+        fetch: (http) =>
+          firstFound(
+            () => fromEmbed(http, id),
+            () => fromOEmbed(http, id),
+          ),
+      };
+    }
+
+    const handle = url.pathname.match(profilePath)?.[1];
+    if (!handle || ownPages.test(handle)) return null;
+    return {
+      kind: "profile",
+      canonicalUrl: `https://x.com/${handle.toLowerCase()}`,
+      deepLink: `twitter://user?screen_name=${handle}`,
+      fetch: (http) => fetchProfile(http, handle),
+    };
+  },
+};
+
+async function fromOEmbed(http: Http, id: string): Promise<Findings | null> {
+  const url = `https://twitter.com/i/status/${id}`;
+  const embed = await getJson(
+    http,
+    withQuery("https://publish.twitter.com/oembed", { url }),
+    oEmbedSchema,
+  );
+  if (!embed?.url?.endsWith(`/${id}`)) return null;
+  const markup = parseFragment(embed.html);
+  return {
+    text: linesAt(markup, "p"),
+    authorName: embed.author_name,
+    authorHandle: embed.author_url?.split("/").at(-1),
+    postedAt: parseDate(textAt(markup, "blockquote > a")),
+    error: reasons.noMedia,
+  };
+}
+
+async function fetchProfile(http: Http, handle: string): Promise<Findings> {
+  const response = await http.getText(`https://x.com/${handle}`);
+  const page = parseMarkup(response.text);
+  const [, name, shownHandle] = metaTag(page, "og:title")?.match(/^(.*) \(@(\w+)\)/) ?? [];
+  if (shownHandle?.toLowerCase() !== handle.toLowerCase()) {
+    return { authorHandle: handle, error: reasons.onlyHandle };
+  }
+  return {
+    authorName: name,
+    authorHandle: shownHandle,
+    avatarUrl: toWebUrl(metaTag(page, "og:image")),
+    coverUrl: toWebUrl(metaTag(page, "twitter:image")),
+    text: metaTag(page, "og:description"),
+  };
+}
