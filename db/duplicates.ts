@@ -1,9 +1,10 @@
 import { eq } from "drizzle-orm";
 
 import type { Database } from "./database";
-import { bury, findItem, findItemByUrl, type ItemRow, setDeleted, updateReading } from "./items";
+import { findItem, findItemByUrl, type ItemRow, setDeleted, updateReading } from "./items";
 import { copyMemberships } from "./memberships";
 import { formerUrls } from "./schema";
+import { buryDuplicate } from "./sync/tombstones";
 
 /** The item that has this canonical URL, or once had it. */
 export function findDuplicate(db: Database, url: string): ItemRow | undefined {
@@ -26,5 +27,5 @@ export function absorb(tx: Database, survivor: ItemRow, duplicate: ItemRow, now:
     updateReading(tx, id, { readAt: duplicate.readAt, progress: duplicate.progress }, now);
   }
   if (survivor.deletedAt !== null && duplicate.deletedAt === null) setDeleted(tx, id, false, now);
-  bury(tx, { id: duplicate.id, deletedAt: now, mergedInto: id });
+  buryDuplicate(tx, duplicate.id, id, now);
 }

@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { feeds } from "./schema";
 import { nextStamp } from "./stamps";
+import { readDeviceId } from "./sync/state";
 
 export type Feed = typeof feeds.$inferSelect;
 export type FeedOptions = Pick<Feed, "name" | "kinds" | "sortField" | "sortDir" | "hiddenFromHome">;
@@ -36,6 +37,7 @@ export function insertFeed(db: Database, id: string, fields: FeedFields, now: nu
   db.insert(feeds)
     .values({ ...fields, ...stamps, id, position })
     .run();
+  if (fields.locked) setFeedLock(db, id, true, now);
 }
 
 export function setFeedOptions(db: Database, id: string, options: FeedOptions, now: number): void {
@@ -46,9 +48,16 @@ export function setFeedOptions(db: Database, id: string, options: FeedOptions, n
     .run();
 }
 
+/** Locking makes or renews this device's claim. Unlocking lifts every claim that it has heard of. */
 export function setFeedLock(db: Database, id: string, locked: boolean, now: number): void {
-  const lockUpdatedAt = nextStamp(feeds.lockUpdatedAt, now);
-  db.update(feeds).set({ locked, lockUpdatedAt }).where(eq(feeds.id, id)).run();
+  const feed = findFeed(db, id);
+  if (!feed) return;
+  const lockUpdatedAt = Math.max(now, feed.lockUpdatedAt + 1);
+  const ours = { deviceId: readDeviceId(db), claimedAt: lockUpdatedAt, isLifted: false };
+  const lockClaims = locked
+    ? [...feed.lockClaims.filter((claim) => claim.deviceId !== ours.deviceId), ours]
+    : feed.lockClaims.map((claim) => ({ ...claim, isLifted: true }));
+  db.update(feeds).set({ locked, lockClaims, lockUpdatedAt }).where(eq(feeds.id, id)).run();
 }
 
 export function setFeedPosition(db: Database, id: string, position: number, now: number): void {
@@ -62,5 +71,7 @@ export function setFeedSource(db: Database, id: string, source: FeedSource): voi
 }
 
 export function setFeedDeleted(db: Database, id: string, now: number): void {
-  db.update(feeds).set({ deletedAt: now }).where(eq(feeds.id, id)).run();
+  setFeedLock(db, id, false, now);
+  const deletionUpdatedAt = nextStamp(feeds.deletionUpdatedAt, now);
+  db.update(feeds).set({ deletedAt: now, deletionUpdatedAt }).where(eq(feeds.id, id)).run();
 }

@@ -1,7 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Database } from "./database";
-import { isLiveFeed } from "./feeds";
+import { findFeed, isLiveFeed, setFeedLock } from "./feeds";
 import { feeds, membershipRemovals, memberships } from "./schema";
 
 /** Adding and removing are each stamped later than the other, whatever the clock says. */
@@ -17,6 +17,8 @@ export function addMembership(tx: Database, itemId: string, feedId: string, now:
     select id, ${feedId}, ${addedAt}, kind, saved_at, posted_at from items where id = ${itemId}
     on conflict do nothing
   `);
+  // Locking it again keeps this item hidden should another device be unlocking the feed right now.
+  if (findFeed(tx, feedId)?.locked) setFeedLock(tx, feedId, true, now);
 }
 
 export function removeMembership(tx: Database, itemId: string, feedId: string, now: number): void {

@@ -189,7 +189,6 @@ CREATE TABLE `extended_copies` (
 --> statement-breakpoint
 CREATE TABLE `sync_batches` (
 	`id` text PRIMARY KEY NOT NULL,
-	`weight` integer DEFAULT 0 NOT NULL,
 	`current_weight` integer DEFAULT 0 NOT NULL,
 	`holds_purged` integer DEFAULT false NOT NULL
 );

@@ -53,10 +53,8 @@ WHEN new.local_folder_bookmark IS NULL AND NOT new.is_awaited BEGIN
   ON CONFLICT DO UPDATE SET revision = revision + 1;
 END;
 --> statement-breakpoint
-CREATE TRIGGER weigh_new_entry AFTER INSERT ON sync_entries BEGIN
-  UPDATE sync_batches
-  SET weight = weight + new.weight, current_weight = current_weight + new.weight * new.is_current
-  WHERE id = new.batch_id;
+CREATE TRIGGER weigh_new_entry AFTER INSERT ON sync_entries WHEN new.is_current BEGIN
+  UPDATE sync_batches SET current_weight = current_weight + new.weight WHERE id = new.batch_id;
 END;
 --> statement-breakpoint
 CREATE TRIGGER weigh_superseded_entry AFTER UPDATE OF is_current ON sync_entries

@@ -6,6 +6,16 @@ import { type ItemKind, itemKinds } from "@/lib/item";
 import { flag } from "./columns";
 import { items } from "./items";
 
+/**
+ * One device's word that a feed must be locked. It is renewed at each save into the feed, so an
+ * unlock or a deletion that had not heard of that save leaves the newer claim standing.
+ */
+export interface LockClaim {
+  deviceId: string;
+  claimedAt: number;
+  isLifted: boolean;
+}
+
 export const feeds = sqliteTable("feeds", {
   id: text("id").primaryKey(),
   isHome: flag("is_home"),
@@ -14,7 +24,7 @@ export const feeds = sqliteTable("feeds", {
   localFolderBookmark: text("local_folder_bookmark"),
   localFolderName: text("local_folder_name"),
 
-  // Options, lock and position change apart, so each group ends in its own stamp.
+  // Options, lock, position and deletion change apart, so each group ends in its own stamp.
   name: text("name").notNull(),
   kinds: text("kinds", { mode: "json" }).$type<ItemKind[]>().notNull(),
   sortField: text("sort_field", { enum: sortFields }).notNull(),
@@ -22,7 +32,9 @@ export const feeds = sqliteTable("feeds", {
   hiddenFromHome: flag("hidden_from_home"),
   updatedAt: integer("updated_at").notNull(),
 
+  /** True while any of its claims stands. */
   locked: flag("locked"),
+  lockClaims: text("lock_claims", { mode: "json" }).$type<LockClaim[]>().notNull().default([]),
   lockUpdatedAt: integer("lock_updated_at").notNull(),
 
   position: integer("position").notNull(),
@@ -30,6 +42,7 @@ export const feeds = sqliteTable("feeds", {
 
   /** A deleted feed's memberships count for nothing. They stay, since a synced lock can revive it. */
   deletedAt: integer("deleted_at"),
+  deletionUpdatedAt: integer("deletion_updated_at").notNull().default(0),
 });
 
 const pair = () => ({

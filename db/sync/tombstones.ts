@@ -1,0 +1,48 @@
+import { eq } from "drizzle-orm";
+
+import type { Database } from "@/db/database";
+import { bury, findItem } from "@/db/items";
+import { tombstones } from "@/db/schema";
+
+/**
+ * Deletes an item for good. Its tombstone carries the stamp of the deletion, not the time of the
+ * purge, so that a device which restored the item in between keeps it.
+ */
+export function purge(tx: Database, id: string, now: number): void {
+  const item = findItem(tx, id);
+  if (!item) return;
+  const stamp = item.deletionUpdatedAt;
+  bury(tx, { id, deletedAt: item.deletedAt === null ? Math.max(now, stamp + 1) : stamp });
+}
+
+/** Removes an item that lives on as another. Every former id points straight at the survivor. */
+export function buryDuplicate(tx: Database, id: string, survivorId: string, now: number): void {
+  tx.update(tombstones).set({ mergedInto: survivorId }).where(eq(tombstones.mergedInto, id)).run();
+  bury(tx, { id, deletedAt: now, mergedInto: survivorId });
+}
+
+export function findTombstone(
+  db: Database,
+  id: string,
+): typeof tombstones.$inferSelect | undefined {
+  return db.select().from(tombstones).where(eq(tombstones.id, id)).get();
+}
+
+export function removeTombstone(tx: Database, id: string): void {
+  tx.delete(tombstones).where(eq(tombstones.id, id)).run();
+}
+
+/** The id that an item has now, which differs once it has merged with a duplicate. */
+export function currentIdOf(db: Database, id: string): string {
+  return findTombstone(db, id)?.mergedInto ?? id;
+}
+
+export function formerIdsOf(db: Database, id: string): string[] {
+  return db
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(eq(tombstones.mergedInto, id))
+    .orderBy(tombstones.id)
+    .all()
+    .map((row) => row.id);
+}

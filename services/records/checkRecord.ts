@@ -1,0 +1,78 @@
+import { object, string } from "yup";
+
+import { HOME_FEED_ID } from "@/lib/feed";
+import { imageSources, replaceImageSources } from "@/services/html/images";
+import { sanitizeHtml } from "@/services/html/sanitize";
+
+import {
+  type CopyRecord,
+  type FeedRecord,
+  feedSchema,
+  itemSchema,
+  type LibraryRecord,
+  tombstoneSchema,
+} from "./record";
+
+const schemas = { item: itemSchema, feed: feedSchema, tombstone: tombstoneSchema };
+const typed = object({
+  type: string()
+    .required()
+    .oneOf(["item", "feed", "tombstone"] as const),
+});
+
+function parse(value: unknown): LibraryRecord | null {
+  try {
+    const { type } = typed.validateSync(value, { strict: true });
+    return schemas[type].validateSync(value, { stripUnknown: true });
+  } catch {
+    return null;
+  }
+}
+
+/** A copy that could name any path could show a locked item's pictures. */
+function namesOnlyItsOwnFiles(copy: CopyRecord): boolean {
+  const { quotedItem, article } = copy;
+  const media = [...copy.media, ...(quotedItem?.media ?? [])];
+  const named = [
+    ...[copy.thumbnailPath, copy.authorAvatarPath, quotedItem?.authorAvatarPath],
+    article?.snapshotHtmlPath,
+    ...media.flatMap((asset) => [asset.localPath, asset.posterPath]),
+    ...(copy.links ?? []).map((link) => link.imagePath),
+  ];
+  const own = new Set(copy.files.map((file) => file.path));
+  return named.every((path) => !path || own.has(path));
+}
+
+function withSafeHtml(copy: CopyRecord): CopyRecord {
+  const own = new Set(copy.files.map((file) => file.path));
+  function safe(html: string): string {
+    const clean = sanitizeHtml(html);
+    if (imageSources(clean).every((source) => own.has(source))) return clean;
+    return replaceImageSources(clean, (source) => (own.has(source) ? source : null));
+  }
+
+  const { richText, article } = copy;
+  return {
+    ...copy,
+    richText: richText && safe(richText),
+    article: article && { ...article, cleanHtml: safe(article.cleanHtml) },
+  };
+}
+
+/** Home's sort and kinds can change, and nothing else. */
+function altersHome({ id, options, lockClaims, deletion }: FeedRecord): boolean {
+  const isAsMade = options.name === "Home" && !options.hiddenFromHome && lockClaims.length === 0;
+  return id === HOME_FEED_ID && !(isAsMade && deletion.deletedAt === null);
+}
+
+/** A record from a sync folder or an archive, made safe to store. Null when it is not one of ours. */
+export function checkRecord(value: unknown): LibraryRecord | null {
+  const record = parse(value);
+  if (!record) return null;
+  if (record.type === "feed") return altersHome(record) ? null : record;
+
+  const hasLowestId = record.formerIds.every((formerId) => record.id < formerId);
+  if (!hasLowestId) return null;
+  if (record.type === "tombstone") return record;
+  return namesOnlyItsOwnFiles(record.copy) ? { ...record, copy: withSafeHtml(record.copy) } : null;
+}

@@ -1,0 +1,83 @@
+import { findFiles, markOnDevice } from "@/db/sync/recordParts";
+import { limits } from "@/lib/limits";
+import type { Library } from "@/services/library/library";
+import type { Files } from "@/services/seams";
+
+import type { Applied } from "./applyRecord";
+
+/** Writes one file to its path. Resolves false when the file is not to be had. */
+type WriteFile = (path: string) => Promise<boolean>;
+
+/** A snapshot holds its page's styles too, so it may be larger than the page was. */
+const SNAPSHOT_BYTES = 3 * limits.pageBytes;
+
+const folderOf = (path: string) => path.slice(0, path.lastIndexOf("/"));
+
+/** A page from outside is sealed again, so that it can run nothing and call nobody. */
+async function makeSafe(files: Files, path: string): Promise<boolean> {
+  if (!path.endsWith(".html")) return true;
+  if (((await files.size(path)) ?? 0) > SNAPSHOT_BYTES) return false;
+  const { resealSnapshot } = await import("@/services/snapshot/resealSnapshot");
+  await files.write(path, await resealSnapshot(new TextDecoder().decode(await files.read(path))));
+  return true;
+}
+
+async function receiveFolder(library: Library, paths: string[], write: WriteFile) {
+  const missing = findFiles(library.db, paths).filter((file) => !file.isOnDevice);
+  const received: string[] = [];
+  for (const { path } of missing) {
+    if ((await write(path)) && (await makeSafe(library.files, path))) received.push(path);
+  }
+  const owners = [...new Set(missing.map((file) => file.itemId))];
+  if (received.length > 0) library.commit(owners, (tx) => markOnDevice(tx, received));
+  return received;
+}
+
+/**
+ * Brings in those of `paths` that an item lists and this device lacks, and resolves to them.
+ * `write` is called for no other path, so nothing from outside can replace a file.
+ */
+export async function receiveFiles(
+  library: Library,
+  paths: readonly string[],
+  write: WriteFile,
+): Promise<string[]> {
+  const byFolder = new Map<string, string[]>();
+  for (const path of paths)
+    byFolder.set(folderOf(path), [...(byFolder.get(folderOf(path)) ?? []), path]);
+
+  const received: string[] = [];
+  for (const [folder, wanted] of byFolder) {
+    received.push(
+      ...(await library.folders.writeInto(folder, () => receiveFolder(library, wanted, write))),
+    );
+  }
+  return received;
+}
+
+/** For each file of the new copy, the replaced file that is the same download. */
+function sameDownloads({ record, replaced }: Applied): [to: string, from: string][] {
+  if (record.type !== "item") return [];
+  const old = replaced.flatMap((state) => (state.type === "item" ? state.copy.files : []));
+  return record.copy.files.flatMap(({ path, remoteUrl, bytes }) => {
+    const same = old.find((file) => file.remoteUrl === remoteUrl && file.bytes === bytes);
+    return remoteUrl && same && same.path !== path ? [[path, same.path]] : [];
+  });
+}
+
+/**
+ * When another device's copy wins, this one may hold the same pictures under other names. They
+ * take the new names, so that it keeps its media even with "Sync media" off. The rest is swept.
+ */
+export async function reuseFiles(library: Library, applied: readonly Applied[]): Promise<void> {
+  const { db, files, folders } = library;
+  const sources = new Map(applied.flatMap(sameDownloads));
+  await receiveFiles(library, [...sources.keys()], async (path) => {
+    const source = sources.get(path);
+    const isSpare =
+      source && findFiles(db, [source]).length === 0 && (await files.size(source)) !== null;
+    if (isSpare) await files.move(source, path);
+    return Boolean(isSpare);
+  });
+  await folders.tidy();
+}

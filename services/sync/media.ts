@@ -1,0 +1,82 @@
+import {
+  forgetReleased,
+  missingPaths,
+  type PathPage,
+  releasedPaths,
+  setStored,
+  storedPaths,
+  unsentPaths,
+} from "@/db/sync/files";
+import { findFiles } from "@/db/sync/recordParts";
+import { receiveFiles } from "@/services/records/receiveFiles";
+import { hasRoom } from "@/services/storage/space";
+
+import type { Pass } from "./pass";
+import { sendRecords } from "./sendRecords";
+
+async function eachPage(
+  pass: Pass,
+  readPage: PathPage,
+  work: (paths: string[]) => Promise<void> | void,
+) {
+  let after: string | undefined = "";
+  while (after !== undefined) {
+    await pass.breathe();
+    const paths = readPage(pass.library.db, after);
+    if (paths.length > 0) await work(paths);
+    after = paths.at(-1);
+  }
+}
+
+/** Runs with "Sync media" off too, since it may have been on when the files were saved. */
+export function removeReleasedMedia(pass: Pass): Promise<void> {
+  return eachPage(pass, releasedPaths, async (paths) => {
+    for (const path of paths) {
+      await pass.store.delete(path);
+      forgetReleased(pass.library.db, path);
+    }
+  });
+}
+
+/** Marks as unsent the files that the store was thought to hold and does not. */
+export function noteLostMedia(pass: Pass, inStore: ReadonlySet<string>): Promise<void> {
+  return eachPage(pass, storedPaths, (paths) => {
+    const lost = paths.filter((path) => !inStore.has(path));
+    setStored(pass.library.db, lost, false);
+  });
+}
+
+export function sendMedia(pass: Pass): Promise<void> {
+  const { db, files } = pass.library;
+  return eachPage(pass, unsentPaths, async (paths) => {
+    for (const path of paths) {
+      // Media can take hours, and a new save should not wait behind it.
+      await sendRecords(pass);
+      if ((await files.size(path)) === null) continue;
+      await pass.store.putMedia(path, path);
+      setStored(db, [path], true);
+    }
+  });
+}
+
+/** Resolves to how many files the store lists but could not give yet, or that did not fit. */
+export async function receiveMedia(pass: Pass, inStore: ReadonlySet<string>): Promise<number> {
+  const { db, files } = pass.library;
+
+  async function download(path: string): Promise<boolean> {
+    await sendRecords(pass);
+    const [file] = findFiles(db, [path]);
+    return (
+      file !== undefined && (await hasRoom(files, file.bytes)) && pass.store.getMedia(path, path)
+    );
+  }
+
+  let outstanding = 0;
+  await eachPage(pass, missingPaths, async (paths) => {
+    const offered = paths.filter((path) => inStore.has(path));
+    const received = await receiveFiles(pass.library, offered, download);
+    setStored(db, received, true);
+    outstanding += offered.length - received.length;
+  });
+  return outstanding;
+}
