@@ -13,6 +13,10 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       // TypeScript checks these already, and they are slow.
       "import/namespace": "off",
@@ -37,6 +41,10 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  { files: ["*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["*.config.{js,ts}"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   [...boundaries, hermes].map((config) => ({ ...config, ignores: tests })),
 ]);

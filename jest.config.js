@@ -43,6 +43,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: "react-native-worklets/jest/resolver.js",
+  setupFilesAfterEnv: ["<rootDir>/test/setup/phone.ts"],
   testMatch: ["<rootDir>/**/*.test.tsx"],
 });
 

@@ -27,9 +27,10 @@ export function findDeletedBefore(db: Database, time: number, limit: number): st
 
 type FetchState = Partial<Pick<ItemContent, "status" | "error" | "mediaMode">>;
 
-export function updateFetchState(db: Database, id: string, state: FetchState, now: number): void {
+/** Takes the smallest later stamp, so that it cannot outrank a real fetch on another device. */
+export function updateFetchState(db: Database, id: string, state: FetchState): void {
   db.update(items)
-    .set({ ...state, updatedAt: nextStamp(items.updatedAt, now) })
+    .set({ ...state, updatedAt: nextStamp(items.updatedAt, 0) })
     .where(eq(items.id, id))
     .run();
 }

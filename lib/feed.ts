@@ -16,3 +16,8 @@ export interface FeedView {
   sortField: SortField;
   sortDir: SortDir;
 }
+
+/** Home is a view and a local feed is a folder, so nothing can be put in either. */
+export function takesItems(feed: { isHome: boolean; localFolderBookmark: string | null }): boolean {
+  return !feed.isHome && feed.localFolderBookmark === null;
+}

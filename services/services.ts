@@ -1,5 +1,6 @@
 import { createEmitter, type Subscribable } from "@/lib/emitter";
 
+import { continueImports } from "./import/runImports";
 import { purgeExpiredItems } from "./library/items";
 import { createLibrary, type Library } from "./library/library";
 import { createLock, type Lock } from "./locks/lock";
@@ -38,6 +39,7 @@ export async function startServices(device: Device): Promise<Services> {
       await fetchAndStore({ ...device, library, notify: notices.emit }, job, signal);
     },
   });
+  void continueImports(library).catch(warnIfFull);
   void purgeExpiredItems(library).then(library.folders.tidy).catch(warnIfFull);
 
   return {

@@ -1,4 +1,4 @@
-import { array, object, string } from "yup";
+import { array, object, string, ValidationError } from "yup";
 
 import {
   type Feed,
@@ -30,7 +30,7 @@ export const newFeedFields: FeedFields = {
   localFolderName: null,
 };
 
-export const feedSchema = object({
+const feedSchema = object({
   name: string()
     .trim()
     .required("Give the feed a name")
@@ -41,6 +41,19 @@ export const feedSchema = object({
     ),
   kinds: array().min(1, "Choose at least one kind"),
 });
+
+export type FeedErrors = Partial<Record<"name" | "kinds", string>>;
+
+/** What is wrong with each field, for the editor to show beside it. */
+export function feedErrors(fields: FeedOptions): FeedErrors {
+  try {
+    feedSchema.validateSync(fields, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
+}
 
 /** Throws yup's `ValidationError` for a bad name or no kinds. */
 function checkedOptions(fields: FeedOptions): FeedOptions {

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import { bury, findDeletedBefore, setDeleted, updateReading } from "@/db/items";
+import { findDeletedBefore, setDeleted, updateReading } from "@/db/items";
 import { addMembership, feedIdsOf, removeMembership } from "@/db/memberships";
+import { purge } from "@/db/sync/tombstones";
 import { limits } from "@/lib/limits";
 import { yieldToScreen } from "@/lib/yieldToScreen";
 
@@ -37,7 +38,7 @@ export function undeleteItem(library: Library, id: string): void {
 
 /** Removes items for good, with their files and search entries. */
 export async function purgeItems(library: Library, ids: readonly string[]): Promise<void> {
-  library.commit(ids, (tx, now) => ids.forEach((id) => bury(tx, { id, deletedAt: now })));
+  library.commit(ids, (tx, now) => ids.forEach((id) => purge(tx, id, now)));
   await library.folders.tidy();
 }
 

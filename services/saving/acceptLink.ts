@@ -36,8 +36,9 @@ function addPending(tx: Database, itemId: string, request: SaveRequest & LinkGue
 
 function saveAgain(tx: Database, item: ItemRow, mediaMode: MediaMode, now: number) {
   const gainsMedia = mediaMode === "full" && item.mediaMode === "textThumb";
-  if (item.deletedAt !== null) setDeleted(tx, item.id, false, now);
-  if (gainsMedia) updateFetchState(tx, item.id, { mediaMode }, now);
+  // Stamped even if it is not deleted here, since another device may have deleted it.
+  setDeleted(tx, item.id, false, now);
+  if (gainsMedia) updateFetchState(tx, item.id, { mediaMode });
   if (gainsMedia || item.status !== "saved") queueAgain(tx, item, now);
 }
 

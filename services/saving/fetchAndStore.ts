@@ -30,7 +30,7 @@ export async function fetchAndStore(
   const link = previous?.content.sourceUrl;
 
   function leaveAsItIs(reason: string) {
-    library.commit([itemId], (tx, now) => giveUp(tx, job, reason, now));
+    library.commit([itemId], (tx) => giveUp(tx, job, reason));
     if (job.fallbackStatus === "saved") notify({ type: "copyKept", itemId, reason });
   }
 

@@ -112,7 +112,7 @@ export function startQueue({ library, online, phase, work, onFault }: QueueParts
   }
 
   function end(job: FetchJob, reason: string) {
-    commit([job.itemId], (tx, time) => giveUp(tx, job, reason, time));
+    commit([job.itemId], (tx) => giveUp(tx, job, reason));
   }
 
   /** The system may end a backgrounded app at any time, and that is no job's fault. */

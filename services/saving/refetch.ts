@@ -12,7 +12,7 @@ export function queueAgain(tx: Database, item: ItemRow, now: number): void {
   const fallbackStatus = status === "pending" ? "failed" : status;
   putJob(tx, { itemId, host: siteOf(sourceUrl), importId: null, dueAt: now, fallbackStatus });
   if (status === "failed" || status === "partial") {
-    updateFetchState(tx, itemId, { status: "pending" }, now);
+    updateFetchState(tx, itemId, { status: "pending" });
   }
 }
 

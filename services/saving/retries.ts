@@ -1,5 +1,5 @@
 import type { Database } from "@/db/database";
-import { updateFetchState } from "@/db/items";
+import { findItem, updateFetchState } from "@/db/items";
 import { type FetchJob, removeJob, updateJob } from "@/db/jobs";
 import type { HttpError } from "@/services/http/HttpError";
 
@@ -23,8 +23,8 @@ export function postpone(tx: Database, job: FetchJob, failure: HttpError, now: n
 }
 
 /** Ends a job that got nothing. Whatever the item had, it keeps. */
-export function giveUp(tx: Database, job: FetchJob, reason: string, now: number): void {
+export function giveUp(tx: Database, job: FetchJob, reason: string): void {
   removeJob(tx, job.itemId);
-  if (job.fallbackStatus === "saved") return;
-  updateFetchState(tx, job.itemId, { status: job.fallbackStatus, error: reason }, now);
+  if (findItem(tx, job.itemId)?.status !== "pending") return;
+  updateFetchState(tx, job.itemId, { status: job.fallbackStatus, error: reason });
 }

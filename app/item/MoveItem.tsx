@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import type { RouteProps } from "@/app/navigation/routes";
+import { FeedPicker } from "@/components/feeds/FeedPicker";
+import { Sheet } from "@/components/ui/Sheet";
+import { SheetButtons } from "@/components/ui/SheetButtons";
+import { Text } from "@/components/ui/Text";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useItemFeeds } from "@/hooks/useItemFeeds";
+
+export function MoveItem({ route }: RouteProps<"MoveItem">): ReactNode {
+  const navigation = useNavigation();
+  const { toast } = useFeedback();
+  const { feedIds, moveTo } = useItemFeeds(route.params.itemId);
+  const [chosen, setChosen] = useState(feedIds);
+
+  async function move() {
+    if (!(await moveTo(chosen))) return;
+    navigation.goBack();
+    toast({ message: "Moved", outcome: "success" });
+  }
+
+  return (
+    <Sheet title="Move to feeds" footer={<SheetButtons label="Move" onPress={move} />}>
+      <FeedPicker feedIds={chosen} onChange={setChosen} />
+      <Text variant="hint" tone="muted">
+        An item can be in several feeds. Make new ones in the Library.
+      </Text>
+    </Sheet>
+  );
+}

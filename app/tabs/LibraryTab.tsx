@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { FeedCover } from "@/components/feeds/FeedCover";
+import { shelfLooks } from "@/components/feeds/feedLook";
+import { FeedOrder } from "@/components/feeds/FeedOrder";
+import { Button } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import { Header } from "@/components/ui/Header";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { Section } from "@/components/ui/Section";
+import type { Feed } from "@/db/feeds";
+import type { Shelf } from "@/db/shelves";
+import { useFeeds } from "@/hooks/useFeeds";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useOpenFeed } from "@/hooks/useOpenFeed";
+import { useOpenFeedEditor } from "@/hooks/useOpenFeedEditor";
+import { useShelfCount } from "@/hooks/useShelfCount";
+import { formatItemCount } from "@/lib/format";
+
+function ShelfRow({ shelf }: { shelf: Shelf }) {
+  const navigation = useNavigation();
+  const count = useShelfCount(shelf);
+  const tone = shelf === "attention" && count > 0 ? "warning" : "accent";
+  return (
+    <Row
+      {...shelfLooks[shelf]}
+      tone={tone}
+      hint={formatItemCount(count)}
+      onPress={() => navigation.navigate("Shelf", { shelf })}
+    />
+  );
+}
+
+function FeedGrid({ feeds }: { feeds: Feed[] }) {
+  const open = useOpenFeed();
+  const edit = useOpenFeedEditor();
+  const width = useIsWide() ? "w-1/3" : "w-1/2";
+  return (
+    <Section caption="Feeds">
+      <View className="-m-1.5 flex-row flex-wrap">
+        {feeds.map((feed) => (
+          <View key={feed.id} className={`p-1.5 ${width}`}>
+            <FeedCover feed={feed} onOpen={() => open(feed, "Feed")}>
+              <IconButton
+                isBare
+                icon="options-outline"
+                label={`Edit ${feed.name}`}
+                onPress={() => edit(feed)}
+              />
+            </FeedCover>
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function LibraryTab(): ReactNode {
+  const feeds = useFeeds();
+  const ownFeeds = feeds.filter((feed) => !feed.isHome);
+  const openEditor = useOpenFeedEditor();
+  const [isReordering, setReordering] = useState(false);
+
+  const buttons = (
+    <>
+      {ownFeeds.length > 1 && (
+        <IconButton
+          icon="swap-vertical"
+          label="Reorder feeds"
+          onPress={() => setReordering(true)}
+        />
+      )}
+      <IconButton icon="add" tone="accent" label="New feed" onPress={() => openEditor()} />
+    </>
+  );
+  const header = (
+    <Header isRoot title="Library">
+      {isReordering ? (
+        <Button isCompact label="Done" onPress={() => setReordering(false)} />
+      ) : (
+        buttons
+      )}
+    </Header>
+  );
+  return (
+    <ScrollScreen header={header} className="gap-8 px-5 pb-24 pt-3">
+      {isReordering ? <FeedOrder feeds={ownFeeds} /> : <FeedGrid feeds={feeds} />}
+      <Group caption="Across all feeds">
+        <ShelfRow shelf="unread" />
+        <ShelfRow shelf="attention" />
+        <ShelfRow shelf="deleted" />
+      </Group>
+    </ScrollScreen>
+  );
+}

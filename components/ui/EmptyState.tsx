@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** Says what to do next. */
+  message: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: Props): ReactNode {
+  return (
+    <View
+      className={`w-full max-w-dialog items-center gap-7 self-center px-5 ${children ? "pt-10" : "pt-24"}`}
+    >
+      <View className="h-24 w-24 items-center justify-center rounded-hero border border-edge bg-control">
+        <Icon name={icon} size={42} tone="accent" />
+      </View>
+      <View className="max-w-72 gap-2">
+        <Text role="heading" variant="title" className="text-center">
+          {title}
+        </Text>
+        <Text variant="small" tone="muted" className="text-center">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

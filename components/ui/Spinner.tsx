@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { useAppearance } from "@/hooks/useAppearance";
+
+export function Spinner({ label }: { label: string }): ReactNode {
+  const { palette } = useAppearance();
+  return (
+    <ActivityIndicator accessible role="progressbar" aria-label={label} color={palette.accent} />
+  );
+}

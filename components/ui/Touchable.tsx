@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps } from "react-native";
+
+import { feel, type Haptic } from "./haptics";
+
+export interface TouchableProps extends Omit<PressableProps, "onPress" | "children"> {
+  label: string;
+  onPress: () => void;
+  haptic?: Haptic;
+  children?: ReactNode;
+}
+
+/** The base of every control: it has a role and a label, dims when pressed, and taps back. */
+export function Touchable({
+  label,
+  onPress,
+  haptic = "light",
+  className = "",
+  ...props
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={`active:opacity-70 ${props.disabled ? "opacity-40" : ""} ${className}`}
+      onPress={() => {
+        feel(haptic);
+        onPress();
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { createElement, type ReactNode } from "react";
+
+import { WebFrameContext, type WebFrameProps } from "@/context/WebFrameContext";
+import { useProvided } from "@/hooks/useProvided";
+
+export function WebFrame(props: WebFrameProps): ReactNode {
+  return createElement(useProvided(WebFrameContext), props);
+}

@@ -1,0 +1,41 @@
+import { feedIdsOf } from "@/db/memberships";
+import { canShow } from "@/db/shownItems";
+import { moveToFeeds } from "@/services/library/items";
+
+import { useAttempt } from "./useAttempt";
+import { useFeedback } from "./useFeedback";
+import { useFeeds } from "./useFeeds";
+import { useLibraryRead } from "./useLibraryRead";
+import { useServices } from "./useServices";
+
+interface ItemFeeds {
+  feedIds: string[];
+  /** Asks first if the item would leave its last locked feed. Resolves true once it has moved. */
+  moveTo: (feedIds: string[]) => Promise<boolean>;
+}
+
+export function useItemFeeds(itemId: string): ItemFeeds {
+  const { library } = useServices();
+  const { ask } = useFeedback();
+  const attempt = useAttempt();
+  const feeds = useFeeds();
+  const feedIds = useLibraryRead(["item", itemId, "feeds"], (db, access) =>
+    canShow(db, access, itemId) ? feedIdsOf(db, itemId) : [],
+  );
+
+  const hasLock = (ids: string[]) => feeds.some((feed) => feed.locked && ids.includes(feed.id));
+  const confirmUnlocking = () =>
+    ask({
+      icon: "lock-open-outline",
+      title: "Take it out of the lock?",
+      message: "It will be in no locked feed, so anyone using this device can see it.",
+      confirmLabel: "Take it out",
+    });
+
+  async function moveTo(chosen: string[]) {
+    if (hasLock(feedIds) && !hasLock(chosen) && !(await confirmUnlocking())) return false;
+    return attempt("Couldn't move it", () => moveToFeeds(library, itemId, chosen));
+  }
+
+  return { feedIds, moveTo };
+}

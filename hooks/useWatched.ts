@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from "react";
+
+import type { Watched } from "@/lib/watched";
+
+export function useWatched<Value>({ subscribe, get }: Watched<Value>): Value {
+  return useSyncExternalStore(subscribe, get);
+}

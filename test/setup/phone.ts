@@ -1,0 +1,22 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+// The first save in a test file loads the parsers, which is slow while Babel's cache is cold.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
+jest.mock("@/global.css", () => ({}));
+
+// As on the phone, the text decoder must find no Buffer when it loads.
+const { Buffer } = globalThis;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual("@exodus/bytes/encoding.js");
+Object.assign(globalThis, { Buffer });
