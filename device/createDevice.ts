@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 
 import { createFetchTransport } from "@/services/http/fetchTransport";
 import type { Device, IncomingShares } from "@/services/seams";
+import { openFolderStore } from "@/services/sync/folder/openFolderStore";
 
 import { biometrics } from "./biometrics";
 import { clipboard } from "./clipboard";
@@ -35,6 +36,7 @@ export function createDevice(incomingShares: IncomingShares): Device {
     handoff,
     pickers,
     outsideFolders,
+    openSyncStore: (place) => openFolderStore({ outsideFolders, files, newId: randomUUID }, place),
     localSources,
     preferenceStorage: AsyncStorage,
   };

@@ -38,7 +38,8 @@
       }
       .dev-dialog {
         color-scheme: light dark;
-        width: 260px;
+        width: 300px;
+        padding: 16px;
         border: 1px solid gray;
         border-radius: 12px;
         font: 14px system-ui;
@@ -48,9 +49,13 @@
         flex-wrap: wrap;
         gap: 8px;
       }
-      .dev-dialog :is(strong, label, textarea, [type="text"]) {
-        box-sizing: border-box;
+      .dev-dialog :is(strong, label, select, textarea, [type="text"]) {
         width: 100%;
+      }
+      .dev-dialog :is(button, select, textarea, [type="text"]) {
+        padding: 6px 8px;
+        border: 1px solid gray;
+        border-radius: 8px;
       }
     </style>
   </head>

@@ -30,11 +30,12 @@ function isMetroUp(): Promise<boolean> {
 async function start(): Promise<void> {
   const server = createPreviewServer({ metroPort, diskRoot: resolve(".expo/preview") });
   await once(server.listen(previewPort, "127.0.0.1"), "listening");
+  console.log(`Starting the preview at http://localhost:${previewPort}`);
   startMetro();
   while (!(await isMetroUp())) await sleep(250);
 
   console.log(`\nBrowser preview: http://localhost:${previewPort}`);
-  console.log(`A phone's development build connects to this computer on port ${metroPort}.\n`);
+  console.log(`Port ${metroPort} is for a phone's development build, not for a browser.\n`);
 }
 
 start().catch((error: NodeJS.ErrnoException) => {

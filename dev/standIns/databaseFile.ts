@@ -4,7 +4,7 @@ interface DatabaseFile {
 }
 
 /** Chromium stores values over 64 KB in a later step, which a reload can interrupt. */
-const BLOCK_BYTES = 32 * 1024;
+const BLOCK_WORDS = 8 * 1024;
 
 function resultOf<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -23,7 +23,7 @@ function lockUntilTabCloses(): Promise<void> {
   });
 }
 
-function isSame(one: Uint8Array, other: Uint8Array): boolean {
+function isSame(one: Int32Array, other: Int32Array): boolean {
   for (let at = 0; at < one.length; at++) if (one[at] !== other[at]) return false;
   return one.length === other.length;
 }
@@ -37,20 +37,23 @@ export async function openDatabaseFile(): Promise<DatabaseFile> {
   const openBlocks = () => storage.transaction("blocks", "readwrite").objectStore("blocks");
 
   const stored = new Blob(await resultOf(openBlocks().getAll()));
-  let saved: Uint8Array = new Uint8Array(await stored.arrayBuffer());
+  const buffer = await stored.arrayBuffer();
+  // Comparing four bytes at a time keeps a save quick.
+  let saved: Int32Array = new Int32Array(buffer);
 
   function save(bytes: Uint8Array): void {
+    const words = new Int32Array(bytes.buffer);
     const blocks = openBlocks();
-    for (let start = 0; start < bytes.length; start += BLOCK_BYTES) {
-      const end = start + BLOCK_BYTES;
-      const block = bytes.subarray(start, end);
+    for (let start = 0; start < words.length; start += BLOCK_WORDS) {
+      const end = start + BLOCK_WORDS;
+      const block = words.subarray(start, end);
       if (!isSame(block, saved.subarray(start, end))) blocks.put(block.slice(), start);
     }
-    blocks.delete(IDBKeyRange.lowerBound(bytes.length));
+    blocks.delete(IDBKeyRange.lowerBound(words.length));
     // An explicit commit goes through even if the page is reloaded at once.
     blocks.transaction.commit();
-    saved = bytes;
+    saved = words;
   }
 
-  return { bytes: saved, save };
+  return { bytes: new Uint8Array(buffer), save };
 }

@@ -1,5 +1,7 @@
 import type { Database } from "@/db/database";
+import type { SyncPlace } from "@/lib/syncPlace";
 import type { Watched } from "@/lib/watched";
+import type { SyncStore } from "@/services/sync/SyncStore";
 
 import type { Files } from "./files";
 import type { LocalSources, OutsideFolders } from "./folders";
@@ -41,6 +43,8 @@ export interface Device {
   handoff: Handoff;
   pickers: Pickers;
   outsideFolders: OutsideFolders;
+  /** Null when signed out of iCloud, or when the chosen folder is gone. */
+  openSyncStore: (place: SyncPlace) => Promise<SyncStore | null>;
   localSources: LocalSources;
   preferenceStorage: PreferenceStorage;
 }
