@@ -124,6 +124,15 @@ test.each([
   });
 });
 
+test("a tentative link whose handler is rate-limited is tried again", async () => {
+  const fetcher = fetcherWith(
+    { isTentative: true, fetch: throwing(failures.busy(429)) },
+    { [post]: tags },
+  );
+
+  await expect(fetcher.fetchItem(post)).rejects.toMatchObject({ status: 429 });
+});
+
 describe("a link that leads to a platform", () => {
   const other = "https://go.example/1";
   const toLogin = { [post]: redirect("/login") };

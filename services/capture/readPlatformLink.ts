@@ -22,12 +22,14 @@ function knownFromLink({ platform, link }: Match<PlatformLink>): Omit<Capture, "
 
 /** Any other error means that a handler broke on what it was served, and the page may still do. */
 const isVerdict = (error: unknown) => isTemporaryFailure(error) || error instanceof Unavailable;
+const isRateLimit = (error: unknown) => isTemporaryFailure(error) && error.status === 429;
 
 async function askHandler(link: PlatformLink, http: Http): Promise<Findings | null> {
   try {
     return await link.fetch(http);
   } catch (error) {
-    if (isVerdict(error) && !link.isTentative) throw error;
+    // Any site may fail on another platform's routes, but a rate limit is worth waiting out.
+    if (link.isTentative ? isRateLimit(error) : isVerdict(error)) throw error;
     return null;
   }
 }

@@ -11,7 +11,9 @@ const notAName =
   /\/\/|^www\.|^\S+@\S+$|^\P{L}+$|:$|^(admin|administrator|unknown|null|posted|published|updated)$/iu;
 
 /** A byline often goes on to the date or the paper's name. */
-const afterName = new RegExp(`( \\| |( on|,| [-–·•])? ?(${writtenDay.source})).*`);
+const afterName = new RegExp(
+  `( \\| |(^| )(Last )?(Published|Updated)\\b|( on|,| [-–·•])? ?(${writtenDay.source})).*`,
+);
 
 function toName(byline: string): string[] {
   const name = collapseSpaces(decodeHTMLStrict(byline))

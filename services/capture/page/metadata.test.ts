@@ -50,6 +50,7 @@ describe("the author", () => {
     ["By Fern Moss", "Fern Moss"],
     ["Fern Moss - November 15, 2019, 9:02 AM", "Fern Moss"],
     ["Fern Moss | Shore Notes", "Fern Moss"],
+    ["Fern Moss Published 2:16 AM EST Nov 20, 2019", "Fern Moss"],
     ["山田 花子", "山田 花子"],
     ["https://social.example/fern", undefined],
     ["Last updated: January 7, 2025", undefined],
@@ -82,6 +83,15 @@ describe("the date", () => {
     ["the byline", { body: '<p class="byline">By Fern Moss, May 4, 2023</p>' }],
   ])("comes from %s", async (_name, parts) => {
     expect((await fetchPage(articlePage(parts))).postedAt).toBe(Date.UTC(2023, 4, 4));
+  });
+
+  test("with a time of day beats a bare day", async () => {
+    const jsonLd = { "@type": "Article", datePublished: "2023-05-04" };
+    const meta = { "article:published_time": "2023-05-04T10:00:00Z" };
+
+    expect((await fetchPage(articlePage({ jsonLd, meta }))).postedAt).toBe(
+      Date.UTC(2023, 4, 4, 10),
+    );
   });
 
   test("comes from the address as a last resort", async () => {

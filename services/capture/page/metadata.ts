@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { parseWebUrl } from "@/lib/links";
 import type { ParsedPage } from "@/services/html/parsePage";
 
@@ -16,6 +18,8 @@ export interface Metadata extends Omit<Statement, "authors"> {
   hasHeadline: boolean;
   headings: string[];
 }
+
+const hasTimeOfDay = (time = 0) => time % millisecondsInDay !== 0;
 
 /** Each fact comes from the first statement that has it. */
 export function combineMetadata(page: ParsedPage, statements: Statement[]): Metadata {
@@ -46,7 +50,7 @@ export function combineMetadata(page: ParsedPage, statements: Statement[]): Meta
     siteName: siteNames.flatMap(titleParts)[0],
     authorName: chooseAuthor(all("authors")),
     handle: first("handle"),
-    postedAt: first("postedAt"),
+    postedAt: all("postedAt").find(hasTimeOfDay) ?? first("postedAt"),
     imageUrl: firstAddress("imageUrl"),
     fileUrl: firstAddress("fileUrl"),
     playerUrl: firstAddress("playerUrl"),
