@@ -77,6 +77,15 @@ describe("a link card", () => {
     },
   );
 
+  test("is not what an article gives when a teaser beside it repeats its opening", async () => {
+    const teaser = `<li><h3><a href="/1">Story</a></h3><p>${articleParagraphs[0]}</p></li>`;
+    const capture = await fetchPage(
+      articlePage({ body: `<aside><ul>${teaser.repeat(4)}</ul></aside>` }),
+    );
+
+    expect(capture.kind).toBe("article");
+  });
+
   test("is what a page of teasers gives", async () => {
     expect(
       (await fetchPage(page({ title: "Science", body: `<main>${teasers}</main>` }))).kind,

@@ -19,7 +19,11 @@ export interface Metadata extends Omit<Statement, "authors"> {
   headings: string[];
 }
 
-const hasTimeOfDay = (time = 0) => time % millisecondsInDay !== 0;
+/** The first time, unless that is a bare day and another tells the hour of that day. */
+function mostExact([first, ...others]: number[]): number | undefined {
+  if (first === undefined || first % millisecondsInDay !== 0) return first;
+  return others.find((time) => time > first && time < first + millisecondsInDay) ?? first;
+}
 
 /** Each fact comes from the first statement that has it. */
 export function combineMetadata(page: ParsedPage, statements: Statement[]): Metadata {
@@ -50,7 +54,7 @@ export function combineMetadata(page: ParsedPage, statements: Statement[]): Meta
     siteName: siteNames.flatMap(titleParts)[0],
     authorName: chooseAuthor(all("authors")),
     handle: first("handle"),
-    postedAt: all("postedAt").find(hasTimeOfDay) ?? first("postedAt"),
+    postedAt: mostExact(all("postedAt").filter((time) => time !== undefined)),
     imageUrl: firstAddress("imageUrl"),
     fileUrl: firstAddress("fileUrl"),
     playerUrl: firstAddress("playerUrl"),

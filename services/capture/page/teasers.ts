@@ -2,7 +2,6 @@ import type { Element } from "domhandler";
 import { findAll, findOne, textContent } from "domutils";
 
 import { parseWebUrl } from "@/lib/links";
-import { best } from "@/services/capture/reading/numbers";
 import { ancestorsOf, names } from "@/services/html/nodes";
 
 import { isSameSite } from "./addresses";
@@ -12,6 +11,7 @@ const HEADINGS = names("h2 h3 h4");
 const BOXES = names("article div li section");
 const FEWEST_TEASERS = 4;
 const LONGEST_TEASER = 1000;
+const LINES_COMPARED = 100;
 
 const isLink = ({ name }: Element) => name === "a";
 const withoutSpaces = (text: string) => text.replace(/\s+/g, "");
@@ -35,6 +35,9 @@ function teaserTexts(page: Page): string[] {
 /** Whether what passed for an article is an index of other pages, each with a summary. */
 export function isMadeOfTeasers(page: Page, articleText: string): boolean {
   const teasers = teaserTexts(page);
-  const longestLine = withoutSpaces(best(articleText.split("\n"), (line) => line.length) ?? "");
-  return teasers.length >= FEWEST_TEASERS && teasers.some((text) => text.includes(longestLine));
+  if (teasers.length < FEWEST_TEASERS) return false;
+  const allTeasers = teasers.join("\n");
+  const lines = articleText.split(/\n+/, LINES_COMPARED).map(withoutSpaces);
+  const teased = lines.filter((line) => allTeasers.includes(line));
+  return teased.join("").length > lines.join("").length / 2;
 }
