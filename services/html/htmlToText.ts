@@ -1,7 +1,7 @@
-import { decodeHTML } from "entities";
-import { Parser } from "htmlparser2";
+import { isTag, isText, type ChildNode, type ParentNode } from "domhandler";
 
-import { BLOCKS, names } from "./nodes";
+import { BLOCKS, collapseSpaces, names } from "./nodes";
+import { buildTree } from "./treeBuilder";
 
 const PARAGRAPHS = names("blockquote figure h1 h2 h3 h4 h5 h6 hr p pre table");
 const UNSEEN = names("annotation script style svg template title");
@@ -11,20 +11,13 @@ const UNSEEN = names("annotation script style svg template title");
  * paragraphs, and white space collapsed outside `<pre>`.
  */
 export function htmlToText(html: string): string {
+  return treeToText(buildTree(html));
+}
+
+export function treeToText(root: ParentNode): string {
   const pieces: string[] = [];
   /** What separates the last piece from the next one, if another comes. */
   let gap = "";
-  let openPres = 0;
-  let openUnseen = 0;
-
-  function crossTag(name: string, step: 1 | -1): void {
-    if (name === "pre") openPres += step;
-    if (UNSEEN.has(name)) openUnseen += step;
-
-    if (name === "br" && step === 1) gap = gap.includes("\n") ? "\n\n" : "\n";
-    else if (PARAGRAPHS.has(name)) gap = "\n\n";
-    else if (BLOCKS.has(name) && gap !== "\n\n") gap = "\n";
-  }
 
   function add(text: string): void {
     if (!text) return;
@@ -32,23 +25,26 @@ export function htmlToText(html: string): string {
     gap = "";
   }
 
-  function ontext(written: string): void {
-    if (openUnseen > 0) return;
-    const text = decodeHTML(written);
-    if (openPres > 0) return add(text);
-
+  function addCollapsed(text: string): void {
     if (text !== text.trimStart()) gap ||= " ";
-    add(text.trim().replace(/\s{2,}|[\t\n\r\u00a0]/g, " "));
+    add(collapseSpaces(text));
     if (text !== text.trimEnd()) gap ||= " ";
   }
 
-  new Parser(
-    {
-      ontext,
-      onopentagname: (name) => crossTag(name, 1),
-      onclosetag: (name) => crossTag(name, -1),
-    },
-    { decodeEntities: false },
-  ).end(html);
+  function crossEdgeOf(name: string): void {
+    if (PARAGRAPHS.has(name)) gap = "\n\n";
+    else if (BLOCKS.has(name) && gap !== "\n\n") gap = "\n";
+  }
+
+  function visit(node: ChildNode, isInPre: boolean): void {
+    if (isText(node)) return isInPre ? add(node.data) : addCollapsed(node.data);
+    if (!isTag(node) || UNSEEN.has(node.name)) return;
+    if (node.name === "br") gap = gap.includes("\n") ? "\n\n" : "\n";
+    crossEdgeOf(node.name);
+    for (const child of node.children) visit(child, isInPre || node.name === "pre");
+    crossEdgeOf(node.name);
+  }
+
+  for (const child of root.children) visit(child, false);
   return pieces.join("").trimEnd();
 }

@@ -5,8 +5,9 @@ import { limits } from "@/lib/limits";
 import { parseWebUrl } from "@/lib/links";
 import { yieldToScreen } from "@/lib/yieldToScreen";
 
-import { collapseSpaces, isInside } from "./nodes";
+import { isInside, textOf } from "./nodes";
 import { createTreeBuilder, type TreeBuilder } from "./treeBuilder";
+import { isJsonLd, skipUnread, UNREAD_START } from "./unreadParts";
 
 type Attributes = Record<string, string>;
 
@@ -23,8 +24,10 @@ export interface ParsedPage {
   links: Attributes[];
   /** The text of each JSON-LD script, unparsed. */
   jsonLd: string[];
-  /** Without comments, and with styles and other scripts emptied. Shared, so never changed. */
+  /** Other scripts, styles, drawings, menus and side bars may be empty. Shared, so never changed. */
   tree: Document;
+  /** The tree's elements in document order, for a search without a walk. */
+  elements: Element[];
 }
 
 /** The page is past a limit. The message is a sentence for the user. */
@@ -39,12 +42,14 @@ export async function parsePage(html: string, url: string): Promise<ParsedPage> 
   const builder = createTreeBuilder();
   let lengthSinceYield = 0;
   for (let position = 0; position < html.length;) {
-    const chunk = nextChunk(html, position);
+    const { chunk, endsInStartTag } = nextChunk(html, position);
     builder.write(chunk);
     if (builder.open.length > MAX_OPEN_ELEMENTS) {
       throw new PageTooComplexError("This page is nested too deeply to read.");
     }
-    position = skipCode(html, position + chunk.length, builder.open.at(-1));
+    position += chunk.length;
+    const hasJustOpened = endsInStartTag && builder.open.at(-1) === builder.elements.at(-1);
+    if (hasJustOpened) position = skipUnread(html, position, builder.open);
 
     lengthSinceYield += chunk.length;
     if (lengthSinceYield >= CHUNK_LENGTH) {
@@ -62,23 +67,12 @@ function hasTooMuchMarkup(html: string): boolean {
   return markup.length > limits.pageMarkupLength;
 }
 
-/** A chunk ends early where a script or a style may begin. The parser decides whether one does. */
-function nextChunk(html: string, position: number): string {
-  const chunk = html.slice(position, position + CHUNK_LENGTH);
-  const startTag = /<(?:script|style)[^<>]*>/i.exec(chunk);
-  return startTag ? chunk.slice(0, startTag.index + startTag[0].length) : chunk;
-}
-
-/** Scripts and styles are half of a usual page, and nobody reads them. */
-function skipCode(html: string, position: number, open: Element | undefined): number {
-  if ((open?.name !== "script" && open?.name !== "style") || isJsonLd(open)) return position;
-  const endTag = open.name === "script" ? /<\/script[\s>]/gi : /<\/style[\s>]/gi;
-  endTag.lastIndex = position;
-  return endTag.exec(html)?.index ?? html.length;
-}
-
-function isJsonLd(script: Element): boolean {
-  return script.attribs.type?.toLowerCase().includes("ld+json") ?? false;
+/** A chunk ends early where an unread part may begin. */
+function nextChunk(html: string, position: number): { chunk: string; endsInStartTag: boolean } {
+  const most = html.slice(position, position + CHUNK_LENGTH);
+  const startTag = UNREAD_START.exec(most);
+  if (!startTag) return { chunk: most, endsInStartTag: false };
+  return { chunk: most.slice(0, startTag.index + startTag[0].length), endsInStartTag: true };
 }
 
 function describePage({ tree, elements }: TreeBuilder, url: string): ParsedPage {
@@ -94,10 +88,11 @@ function describePage({ tree, elements }: TreeBuilder, url: string): ParsedPage 
     baseUrl: parseWebUrl(attribute("base", "href") ?? url, url)?.href ?? url,
     lang: attribute("html", "lang") ?? attribute("html", "xml:lang"),
     dir: (attribute("body", "dir") ?? attribute("html", "dir"))?.toLowerCase(),
-    title: (title && collapseSpaces(textContent(title))) || undefined,
+    title: (title && textOf(title)) || undefined,
     metas: named("meta").map((meta) => meta.attribs),
     links: named("link").map((link) => link.attribs),
     jsonLd: named("script").filter(isJsonLd).map(textContent),
     tree,
+    elements,
   };
 }

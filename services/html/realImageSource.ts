@@ -11,11 +11,12 @@ const MAX_SRCSET_LENGTH = 10_000;
 
 /** Where lazy loaders keep the address until their script moves it to `src`. */
 const LAZY_SOURCE =
-  /^(?:data-)?(?:.*(?:lazy|orig|actual|real|defer).*-?(?:src|url)|original|lazy|lazyload)$|^data-src$/;
+  /^(?:data-)?(?:(?:lazy|lazyload|orig|original|actual|real)[-_]?(?:src|url)?)$|^data-src$/;
 const LAZY_SRCSET = /.src-?set$/;
 const IMAGE_FILE = /^[^\s{[]+\.(?:jpe?g|png|webp|gif|avif)(?:[?#]\S*)?$/i;
 const PLACEHOLDER =
   /(?:^|[/_.-])(?:blank|spacer|pixel|transparent|placeholder|lazy|lazyload|1x1)\.(?:gif|png|svg)(?:\?|$)/i;
+const ADDRESS_IN_JSON = /(?:https?:)?\/\/[^"]+/;
 const UNUSUAL_FORMAT = /avif|jxl|jp2|heic|ms-photo/;
 
 /**
@@ -24,7 +25,10 @@ const UNUSUAL_FORMAT = /avif|jxl|jp2|heic|ms-photo/;
  */
 export function realImageSource(image: Element, baseUrl: string): string | null {
   for (const candidate of candidates(image)) {
-    const address = candidate?.trim();
+    // Some lazy loaders keep their addresses in a piece of JSON.
+    const address = /^[{[]/.test(candidate)
+      ? ADDRESS_IN_JSON.exec(candidate)?.[0]
+      : candidate.trim();
     if (!address || /^(?:data:|#)/.test(address) || PLACEHOLDER.test(address)) continue;
     const url = parseWebUrl(address, baseUrl);
     if (url) return url.href;
@@ -33,7 +37,7 @@ export function realImageSource(image: Element, baseUrl: string): string | null 
 }
 
 /** Best first. */
-function* candidates(image: Element): Generator<string | undefined> {
+function* candidates(image: Element): Generator<string> {
   yield* fromSrcsets(image);
   yield* valuesNamed(image, LAZY_SOURCE);
   for (const source of pictureSources(image)) yield* fromSrcsets(source);
@@ -42,7 +46,7 @@ function* candidates(image: Element): Generator<string | undefined> {
     (value) => value.includes("/") && IMAGE_FILE.test(value),
   );
   if (/lazy/i.test(image.attribs.class ?? "")) yield* otherFiles;
-  yield image.attribs.src;
+  yield image.attribs.src ?? "";
   yield* otherFiles;
 }
 
@@ -58,19 +62,19 @@ function pictureSources({ parent }: Element): Element[] {
   });
 }
 
-function* fromSrcsets(element: Element): Generator<string | undefined> {
+function* fromSrcsets(element: Element): Generator<string> {
   for (const srcset of [...valuesNamed(element, LAZY_SRCSET), element.attribs.srcset]) {
     if (srcset && srcset.length <= MAX_SRCSET_LENGTH) yield bestSize(srcset);
   }
 }
 
 /** The smallest size that is sharp enough, or else the largest. */
-function bestSize(srcset: string): string | undefined {
+function bestSize(srcset: string): string {
   const sizes = parseSrcset(srcset)
     .map(({ url, width, density = 1 }) => ({
       url,
       sharpness: width ? width / WANTED_WIDTH : density / WANTED_DENSITY,
     }))
     .sort((a, b) => a.sharpness - b.sharpness);
-  return (sizes.find(({ sharpness }) => sharpness >= 1) ?? sizes.at(-1))?.url;
+  return (sizes.find(({ sharpness }) => sharpness >= 1) ?? sizes.at(-1))?.url ?? "";
 }

@@ -17,6 +17,10 @@ export interface TreeBuilder {
   end(): void;
 }
 
+function isCode(element: Element | undefined): boolean {
+  return element?.name === "script" || element?.name === "style";
+}
+
 export function createTreeBuilder(): TreeBuilder {
   const tree = new Document([]);
   const elements: Element[] = [];
@@ -29,7 +33,7 @@ export function createTreeBuilder(): TreeBuilder {
 
   function endText(): void {
     if (!text) return;
-    const hasEntities = text.includes("&") && open.at(-1)?.name !== "script";
+    const hasEntities = text.includes("&") && !isCode(open.at(-1));
     append(new Text(hasEntities ? decodeHTML(text) : text));
     text = "";
   }
@@ -58,4 +62,12 @@ export function createTreeBuilder(): TreeBuilder {
   );
 
   return { tree, elements, open, write: (markup) => parser.write(markup), end: () => parser.end() };
+}
+
+/** Parses a short piece of HTML in one go. */
+export function buildTree(html: string): Document {
+  const builder = createTreeBuilder();
+  builder.write(html);
+  builder.end();
+  return builder.tree;
 }

@@ -1,20 +1,23 @@
-import { Readability } from "@mozilla/readability";
 import render from "dom-serializer";
-import { parseHTML } from "linkedom";
 
-import { htmlToText } from "@/services/html/htmlToText";
-import { imageSources } from "@/services/html/images";
+import { yieldToScreen } from "@/lib/yieldToScreen";
+import { metaContents } from "@/services/capture/page/metaTags";
+import { chooseTitle, siteNameTest } from "@/services/capture/page/title";
+import { treeToText } from "@/services/html/htmlToText";
+import { textOf } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 import { sanitizeHtml } from "@/services/html/sanitize";
 
+import { findByline } from "./byline";
 import { countWords } from "./countWords";
-
-export interface ArticlePicture {
-  url: string;
-  alt?: string;
-  width?: number;
-  height?: number;
-}
+import { readsRightToLeft } from "./direction";
+import { findBody } from "./findBody";
+import { flatten } from "./flatten";
+import { addLeadPhoto } from "./leadPhoto";
+import { dropLeftovers } from "./leftovers";
+import { resolveLinks } from "./links";
+import { listsOtherStories } from "./listing";
+import { listPictures, type ArticlePicture } from "./pictures";
 
 export interface ExtractedArticle {
   title?: string;
@@ -31,29 +34,37 @@ export interface ExtractedArticle {
   pictures: ArticlePicture[];
 }
 
-/** Null when the page holds no article. */
+const MIN_WORDS = 30;
+
+/** Null when the page holds no article. The screen gets a turn between the steps. */
 export async function extractArticle(page: ParsedPage): Promise<ExtractedArticle | null> {
-  const markup = render(page.tree);
-  const { document } = parseHTML(
-    markup.includes("<body") && markup.includes("<html")
-      ? markup
-      : `<html><body>${markup}</body></html>`,
-    { location: { href: page.baseUrl } },
-  );
-  const found = new Readability(document).parse();
-  const cleanHtml = sanitizeHtml(found?.content ?? "");
-  const text = htmlToText(cleanHtml);
+  await yieldToScreen();
+  const headlines = page.elements.filter(({ name }) => name === "h1");
+  const { body, start } = await findBody(page, headlines);
+  await yieldToScreen();
+
+  const siteNames = metaContents(page, "og:site_name");
+  const titles = [...metaContents(page, "og:title"), page.title];
+  const title = chooseTitle(titles, headlines.map(textOf), siteNameTest(page.url, siteNames));
+  resolveLinks(body, page);
+  flatten(body);
+  dropLeftovers(body, page.url, title);
+  addLeadPhoto(body, page, start);
+  await yieldToScreen();
+
+  const cleanHtml = sanitizeHtml(render(body.children, { encodeEntities: "utf8" }));
+  const text = treeToText(body);
   const wordCount = countWords(text);
-  if (!found || wordCount < 30) return null;
+  if (wordCount < MIN_WORDS || listsOtherStories(body, wordCount, page)) return null;
   return {
-    title: found.title || undefined,
-    byline: found.byline || undefined,
-    siteName: found.siteName || undefined,
-    publishedTime: found.publishedTime || undefined,
-    isRightToLeft: (found.dir ?? page.dir) === "rtl",
+    title,
+    byline: metaContents(page, "author")[0] ?? findByline(page.elements),
+    siteName: siteNames[0],
+    publishedTime: metaContents(page, "article:published_time")[0],
+    isRightToLeft: readsRightToLeft(text, page.dir),
     cleanHtml,
     text,
     wordCount,
-    pictures: imageSources(cleanHtml).map((url) => ({ url })),
+    pictures: listPictures(body),
   };
 }

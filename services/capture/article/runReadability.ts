@@ -1,0 +1,100 @@
+import { Readability } from "@mozilla/readability";
+import { isTag, isText, Text, type ChildNode, type Element } from "domhandler";
+import { parseHTML } from "linkedom";
+
+import { BLOCKS, createElement, holds, isBlank, isNamed, names } from "@/services/html/nodes";
+
+/** On other elements, such as a heading or a figure, a name like "header" or "media" misleads. */
+const JUDGED_BY_NAME = names("article div header main ol section ul");
+const LINES = names("dd dt figcaption h1 h2 h3 h4 h5 h6 li p td th");
+const ALWAYS_WHOLE = names("figure img math pre");
+const PICTURE = names("img");
+const ORIGINAL = "data-original";
+
+/**
+ * Lets Readability choose the article's blocks. It works on an outline of the region, in which a
+ * paragraph or a figure is only its text, links and picture, which is all that it judges them by.
+ * That halves its work, and what it chooses comes back whole.
+ *
+ * It tries again, less strictly, for as long as it finds less text than `minLength`.
+ */
+export function runReadability(region: Element, minLength: number): Element {
+  const { document } = parseHTML("<html><head></head><body></body></html>");
+  const originals: Element[] = [];
+
+  function addToOutline(parent: HTMLElement, node: ChildNode): void {
+    if (isText(node) && !isIndentation(node)) parent.append(node.data);
+    if (!isTag(node) || (node.name === "div" && isBlank(node))) return;
+
+    const element = addElement(parent, node.name);
+    element.setAttribute(ORIGINAL, `${originals.push(node) - 1}`);
+    for (const name of judgedAttributes(node)) {
+      const value = node.attribs[name];
+      if (value) element.setAttribute(name, value);
+    }
+    if (isTakenWhole(node)) summarise(node, element);
+    else for (const child of node.children) addToOutline(element, child);
+  }
+
+  function fromOutline(node: Node): ChildNode {
+    if (!isDomElement(node)) return new Text(node.textContent ?? "");
+    const original = originals[Number(node.getAttribute(ORIGINAL) ?? NaN)];
+    if (original && isTakenWhole(original)) return original;
+    return createElement(
+      node.localName.toLowerCase(),
+      original?.attribs ?? {},
+      Array.from(node.childNodes, fromOutline),
+    );
+  }
+
+  for (const node of region.children) addToOutline(document.body, node);
+  const options = {
+    charThreshold: minLength,
+    disableJSONLD: true,
+    keepClasses: true,
+    serializer: fromOutline,
+  };
+  const content = new Readability(document, options).parse()?.content;
+  return createElement("div", {}, content ? [content] : []);
+}
+
+const isDomElement = (node: Node): node is HTMLElement => node.nodeType === node.ELEMENT_NODE;
+
+function isIndentation(text: Text): boolean {
+  const { prev, next, parent } = text;
+  return isBlank(text) && (isNamed(prev ?? parent, BLOCKS) || isNamed(next ?? parent, BLOCKS));
+}
+
+function judgedAttributes({ name }: Element): string[] {
+  // The id of a section is mostly made from its heading, such as "related-work".
+  if (JUDGED_BY_NAME.has(name)) return name === "section" ? ["class"] : ["class", "id"];
+  return ["href", "src", "colspan", "summary"];
+}
+
+function isTakenWhole({ name, children }: Element): boolean {
+  return (
+    ALWAYS_WHOLE.has(name) || (LINES.has(name) && !children.some((child) => holds(child, BLOCKS)))
+  );
+}
+
+function summarise(original: Element, summary: HTMLElement): void {
+  const texts = { plain: "", linked: "" };
+  function collect(node: ChildNode, kind: keyof typeof texts): void {
+    if (isText(node)) texts[kind] += node.data;
+    if (!isTag(node)) return;
+    const leavesPage = node.attribs.href?.startsWith("#") === false;
+    for (const child of node.children) collect(child, leavesPage ? "linked" : kind);
+  }
+  collect(original, "plain");
+
+  if (texts.plain) summary.append(texts.plain);
+  if (texts.linked) addElement(summary, "a").append(texts.linked);
+  if (!original.children.some((child) => holds(child, PICTURE))) return;
+  // Readability drops a block with more pictures than paragraphs, so a figure counts as both.
+  const frame = original.name === "figure" ? addElement(summary, "p") : summary;
+  addElement(frame, "img").setAttribute("src", "#");
+}
+
+function addElement(parent: HTMLElement, name: string): HTMLElement {
+  return parent.appendChild(parent.ownerDocument.createElement(name));
+}
