@@ -24,3 +24,17 @@ export function toWebUrl(written: string | undefined): string | undefined {
   const address = written?.startsWith("//") ? `https:${written}` : written;
   return address && parseWebUrl(address) ? address : undefined;
 }
+
+/** Some platforms hand out http addresses, though their hosts serve the same over https. */
+export function toHttps(address: string): string {
+  return address.replace(/^http:/, "https:");
+}
+
+/** A name in a path as people write it. One with a broken escape stays as it is. */
+export function unescaped(segment: string | undefined): string | undefined {
+  try {
+    return segment && decodeURIComponent(segment);
+  } catch {
+    return segment;
+  }
+}

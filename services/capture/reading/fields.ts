@@ -1,9 +1,10 @@
+import { decodeHTMLStrict } from "entities";
 import { type ISchema, mixed, object } from "yup";
 
 import { parseDate } from "@/lib/parseDate";
 import { htmlToText } from "@/services/html/htmlToText";
 
-import { toWebUrl } from "./addresses";
+import { toHttps, toWebUrl } from "./addresses";
 import { isJsonObject, parseJson } from "./embeddedJson";
 import { parseCount } from "./numbers";
 
@@ -44,6 +45,9 @@ export const exactText = lenient((value) => (typeof value === "string" ? value :
 /** HTML, read as plain text. */
 export const htmlText = lenient((value) => toText(htmlToText(toText(value) ?? "")));
 
+/** Plain text in which some characters are written as HTML entities. */
+export const escapedText = lenient((value) => toText(decodeHTMLStrict(toText(value) ?? "")));
+
 /** An id as a string. A number past 2^53 has already lost digits, so it does not count. */
 export const identifier = lenient((value) =>
   Number.isSafeInteger(value) ? String(value) : toText(value),
@@ -61,6 +65,9 @@ export const count = lenient((value) => {
 export const flag = lenient((value) => (typeof value === "boolean" ? value : undefined));
 
 export const webUrl = lenient((value) => toWebUrl(toText(value)));
+
+/** A web address, switched to https. */
+export const secureUrl = lenient((value) => toWebUrl(toHttps(toText(value) ?? "")));
 
 /** In milliseconds, from anything that `parseDate` reads. */
 export const date = lenient((value) => parseDate(value));

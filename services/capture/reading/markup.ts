@@ -53,3 +53,9 @@ export function metaTag(page: Markup, name: string): string | undefined {
 export function backgroundOf(element: Element | null | undefined): string | undefined {
   return toWebUrl(element?.getAttribute("style")?.match(/url\(['"]?([^'")]+)/)?.[1]);
 }
+
+/** A page's meta tags alone, for `metaTag`. They can sit among megabytes of script. */
+export function parseTags(html: string): Element {
+  const tags = html.match(/<meta\s(?:"[^"]*"|'[^']*'|[^"'<>]){1,500}>/gi);
+  return parseFragment(tags?.join(""));
+}

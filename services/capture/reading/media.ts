@@ -1,7 +1,9 @@
 import type { CapturedLink, RemoteMedia } from "@/services/capture/capture";
+import type { Findings } from "@/services/capture/platforms/platform";
 
 import { toWebUrl } from "./addresses";
 import { urlAt } from "./markup";
+import { reasonFor } from "./reasons";
 
 type Details = Omit<RemoteMedia, "type" | "remoteUrl">;
 
@@ -17,6 +19,27 @@ export function videoAt(remoteUrl: string | undefined, details?: Details): Remot
 
 export function audioAt(remoteUrl: string | undefined, details?: Details): RemoteMedia[] {
   return remoteUrl ? [{ type: "audio", remoteUrl, ...details }] : [];
+}
+
+/** An item that is one video. Without the file it keeps its cover, and is partial. */
+export function asVideo(remoteUrl: string | undefined, details: Details = {}): Findings {
+  return {
+    kind: "video",
+    coverUrl: details.posterUrl,
+    durationSec: details.durationSec,
+    media: videoAt(remoteUrl, details),
+    error: reasonFor({ noVideo: !remoteUrl }),
+  };
+}
+
+/** A post of slides. It is partial unless every slide gives its file. */
+export function asGallery<Slide>(
+  slides: Slide[] = [],
+  toMedia: (slide: Slide) => RemoteMedia[],
+): Findings {
+  const media = slides.flatMap(toMedia);
+  const isWhole = media.length > 0 && media.length === slides.length;
+  return { kind: "post", media, error: reasonFor({ someMedia: !isWhole }) };
 }
 
 /** What an `img` or a `video` element shows. */

@@ -9,6 +9,10 @@ export const reasons = {
   someMedia: "Some of the photos or videos aren't offered without a login.",
   noVideo: "The video isn't offered as a file.",
   noQuote: "The quoted post is no longer available.",
+  onlyPreview: "Only this post's preview could be had, so parts of it may be missing.",
+  videoGone: "This video was deleted or is no longer public.",
+  noDetails: "The video's title and cover couldn't be had, but it may still play.",
+  notEmbeddable: "Its owner doesn't let this video play in other apps.",
 } as const;
 
 /** The first reason that applies, as in `reasonFor({ noVideo: hasPlayer && !file })`. */

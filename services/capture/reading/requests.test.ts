@@ -1,7 +1,7 @@
 import { Unavailable } from "@/services/capture/platforms/platform";
 import { HttpError } from "@/services/http/HttpError";
 
-import { firstFound, optional } from "./requests";
+import { combine, firstFound, optional } from "./requests";
 
 const empty = async () => null;
 const whole = async () => ({ text: "Low tide" });
@@ -24,4 +24,19 @@ test("no fallback is tried for an item that is known to be deleted", async () =>
 
 test("an optional request that fails gives nothing", async () => {
   expect(await optional(busy())).toBeUndefined();
+});
+
+test("combined routes fill each other's gaps, and the earlier one wins", async () => {
+  const first = Promise.resolve({ title: "Tides", text: undefined });
+  const second = Promise.resolve({ title: "Other", text: "Low tide" });
+
+  expect(await combine(first, second)).toEqual({ title: "Tides", text: "Low tide" });
+});
+
+test("a combined route that fails costs only its part", async () => {
+  expect(await combine(busy(), deleted(), whole())).toEqual({ text: "Low tide" });
+});
+
+test("combined routes that are empty or busy are tried again later", async () => {
+  await expect(combine(empty(), busy())).rejects.toThrow("Busy");
 });

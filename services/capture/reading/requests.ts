@@ -1,5 +1,6 @@
 import type { Findings, ShortLink } from "@/services/capture/platforms/platform";
-import type { Http, RequestOptions } from "@/services/http/http";
+import { createCookieJar } from "@/services/http/cookies";
+import type { Http, RequestOptions, TextResponse } from "@/services/http/http";
 import { HttpError } from "@/services/http/HttpError";
 
 import { parseJson } from "./embeddedJson";
@@ -65,18 +66,43 @@ export async function firstFound(
   return null;
 }
 
-/** A short link that is a plain redirect. The page at its end is not read. */
+/**
+ * Joins routes that each know a part of an item. Where they differ, the earlier one wins. A route's
+ * failure counts only if none of them gave anything.
+ */
+export async function combine(...routes: Promise<Findings | null>[]): Promise<Findings | null> {
+  const results = await Promise.allSettled(routes);
+  const parts = results.flatMap((result) => (result.status === "fulfilled" && result.value) || []);
+  if (parts.length === 0) return firstFound(...routes.map((route) => () => route));
+  const fields = parts.toReversed().flatMap((part) => Object.entries(part));
+  return Object.fromEntries(fields.filter(([, value]) => value !== undefined));
+}
+
+/** The header with which a visitor sends back the cookies of this response. */
+export function cookiesSetBy(response: TextResponse): Record<string, string> {
+  const jar = createCookieJar();
+  const url = new URL(response.url);
+  jar.keep(url, response.headers["set-cookie"]);
+  const cookies = jar.pairsFor(url).join("; ");
+  return cookies ? { Cookie: cookies } : {};
+}
+
+/**
+ * A short link that is a plain redirect. It resolves to the first address that passes `isItem`, or
+ * else to the last. No page is read.
+ */
 export function redirectingLink(
   kind: ShortLink["kind"],
   url: URL,
   options?: RequestOptions,
+  isItem: (address: string) => boolean = () => false,
 ): ShortLink {
   return {
     kind,
     async resolve(http) {
       const response = await http.open(url.href, options);
       response.discard();
-      return response.url;
+      return response.visited.find(isItem) ?? response.url;
     },
   };
 }
