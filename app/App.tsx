@@ -9,9 +9,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
 import { FeedbackHost } from "@/components/ui/FeedbackHost";
+import { PlaybackContext } from "@/context/PlaybackContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { WebFrameContext, type WebFrameProps } from "@/context/WebFrameContext";
 import { useLiveQueryClient } from "@/hooks/useLiveQueryClient";
+import { useNewPlayback } from "@/hooks/useNewPlayback";
 import { useStartup } from "@/hooks/useStartup";
 import type { Device } from "@/services/seams";
 import type { Services } from "@/services/services";
@@ -74,7 +76,9 @@ function Running({ services }: { services: Services }) {
       <QueryClientProvider client={useLiveQueryClient(services.library)}>
         <ChosenAppearance>
           <FeedbackHost>
-            <RootNavigator />
+            <PlaybackContext value={useNewPlayback(services)}>
+              <RootNavigator />
+            </PlaybackContext>
           </FeedbackHost>
           <PrivacyCover />
         </ChosenAppearance>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { RouteProps } from "@/app/navigation/routes";
 import { KindChips } from "@/components/feeds/KindChips";
 import { PrivacyFields } from "@/components/feeds/PrivacyFields";
+import { SourceFields } from "@/components/localFeeds/SourceFields";
 import { Button } from "@/components/ui/Button";
 import { Field, FieldError } from "@/components/ui/Field";
 import { Group } from "@/components/ui/Group";
@@ -12,7 +13,7 @@ import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import { Segmented } from "@/components/ui/Segmented";
-import { useFeedForm } from "@/hooks/useFeedForm";
+import { type FeedForm, useFeedForm } from "@/hooks/useFeedForm";
 import { useFeeds } from "@/hooks/useFeeds";
 
 const sortFields = [
@@ -25,29 +26,14 @@ const sortDirs = [
   { value: "asc", label: "Oldest first" },
 ] as const;
 
-export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
-  const feed = useFeeds().find(({ id }) => id === route.params.feedId);
-  const { fields, errors, change, save, remove } = useFeedForm(feed);
-  const isHome = feed?.isHome ?? false;
+const localSortDirs = [
+  { value: "desc", label: "Newest · Z–A" },
+  { value: "asc", label: "Oldest · A–Z" },
+] as const;
 
-  const header = (
-    <Header title={feed ? "Edit feed" : "New feed"} subtitle={feed?.name}>
-      <Button isCompact label="Save" onPress={save} />
-    </Header>
-  );
+function KindsAndSort({ fields, errors, change }: FeedForm) {
   return (
-    <ScrollScreen header={header}>
-      {!isHome && (
-        <Field
-          label="Name"
-          placeholder="Cooking, Design, Weekend…"
-          autoFocus={!feed}
-          value={fields.name}
-          error={errors.name}
-          onChangeText={(name) => change({ name })}
-        />
-      )}
-
+    <>
       <Section caption="Show">
         <View className="flex-row flex-wrap gap-x-2">
           <KindChips kinds={fields.kinds} onChange={(kinds) => change({ kinds })} />
@@ -72,6 +58,50 @@ export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
           onChange={(sortDir) => change({ sortDir })}
         />
       </Section>
+    </>
+  );
+}
+
+function LocalOrder({ fields, change }: FeedForm) {
+  return (
+    <Section caption="Sort" note="An album goes by date taken, and a folder by file name.">
+      <Segmented
+        label="Order"
+        options={localSortDirs}
+        value={fields.sortDir}
+        onChange={(sortDir) => change({ sortDir })}
+      />
+    </Section>
+  );
+}
+
+export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
+  const feed = useFeeds().find(({ id }) => id === route.params.feedId);
+  const form = useFeedForm(feed);
+  const { fields, errors, change, save, remove } = form;
+  const isLocal = fields.localFolderBookmark !== null;
+  const isHome = feed?.isHome ?? false;
+
+  const header = (
+    <Header title={feed ? "Edit feed" : "New feed"} subtitle={feed?.name}>
+      <Button isCompact label="Save" onPress={save} />
+    </Header>
+  );
+  return (
+    <ScrollScreen header={header}>
+      {!isHome && (
+        <Field
+          label="Name"
+          placeholder="Cooking, Design, Weekend…"
+          autoFocus={!feed}
+          value={fields.name}
+          error={errors.name}
+          onChangeText={(name) => change({ name })}
+        />
+      )}
+
+      {(isLocal || !feed) && <SourceFields fields={fields} change={change} isNew={!feed} />}
+      {isLocal ? <LocalOrder {...form} /> : <KindsAndSort {...form} />}
 
       {!isHome && <PrivacyFields fields={fields} change={change} />}
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams, RouteProp } from "@react-navigation/native";
 
 import type { Shelf } from "@/db/shelves";
+import type { VideoRef } from "@/db/videos";
 
 export type TabRoutes = {
   Feed: undefined;
@@ -24,7 +25,7 @@ export type RootRoutes = {
   /** `startAt` is the path of one of an item's photos, or the address of one in a local feed. */
   Photos: ({ itemId: string } | { feedId: string }) & { startAt: string };
   /** Starts at an item's video or a local file, and goes on through the feed if one is given. */
-  Videos: { feedId?: string; itemId?: string; startAt?: string; startSec?: number };
+  Videos: (VideoRef & { feedId?: string }) | { feedId: string; startAt: string };
 
   AddLink: { sharedText?: string };
   FeedSwitcher: undefined;

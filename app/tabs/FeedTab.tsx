@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { FeedTitle } from "@/components/feeds/FeedTitle";
 import { SavedFeed } from "@/components/feeds/SavedFeed";
+import { LocalFeed } from "@/components/localFeeds/LocalFeed";
 import { ComposeButton } from "@/components/navigation/ComposeButton";
 import { HeaderRow } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
@@ -29,8 +30,14 @@ export function FeedTab(): ReactNode {
   );
   return (
     <Screen header={header}>
-      <SavedFeed key={feed.id} feed={feed} />
-      <ComposeButton />
+      {feed.localFolderBookmark ? (
+        <LocalFeed key={feed.id} feed={feed} />
+      ) : (
+        <>
+          <SavedFeed key={feed.id} feed={feed} />
+          <ComposeButton />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,13 @@
 import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
-import { Carousel, type CarouselRef } from "react-native-reanimated-carousel";
+import type { CarouselRef } from "react-native-reanimated-carousel";
+
+import { useCurrentFeed } from "@/hooks/useCurrentFeed";
 
 import { MediaTile, type Slide } from "./MediaTile";
+import { Pager } from "./Pager";
 import { SlideButtons } from "./SlideButtons";
+import { SlideFrame } from "./SlideFrame";
 
 /** The first slide's shape, but never a sliver or a tower. */
 function aspectOf({ width, height, type }: Slide): number {
@@ -15,31 +19,29 @@ function aspectOf({ width, height, type }: Slide): number {
 export function Gallery({ itemId, slides }: { itemId: string; slides: Slide[] }): ReactNode {
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
+  const feedId = useCurrentFeed().id;
   const [first] = slides;
   if (!first) return null;
 
   return (
     <View>
-      <View
-        className="w-full overflow-hidden rounded-group bg-inset"
+      <SlideFrame
+        className={`w-full overflow-hidden rounded-group bg-inset ${first.embedHtml ? "min-h-[244px]" : ""}`}
         style={{ aspectRatio: aspectOf(first) }}
       >
         {slides.length === 1 ? (
-          <MediaTile itemId={itemId} slide={first} />
+          <MediaTile itemId={itemId} feedId={feedId} slide={first} />
         ) : (
-          <Carousel
+          <Pager
             ref={carousel}
+            orientation="horizontal"
             data={slides}
-            loop={false}
-            renderWindowSize={3}
-            style={{ flex: 1 }}
-            // Only a sideways drag turns the slide, so the page still scrolls over it.
-            onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
-            onSnapToItem={setIndex}
-            renderItem={({ item }) => <MediaTile itemId={itemId} slide={item} />}
+            index={index}
+            onTurn={setIndex}
+            renderPage={(slide) => <MediaTile itemId={itemId} feedId={feedId} slide={slide} />}
           />
         )}
-      </View>
+      </SlideFrame>
       <SlideButtons carousel={carousel} index={index} count={slides.length} tone="muted" />
     </View>
   );

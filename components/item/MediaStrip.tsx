@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { isViewable, type MediaOwner, MediaTile, type Slide } from "./MediaTile";
+import { SlideFrame } from "./SlideFrame";
 
 const GAP = 8;
 
@@ -17,21 +18,24 @@ export function MediaStrip({ media, height, ...owner }: Props): ReactNode {
     <View
       key={index}
       className={`overflow-hidden ${height < 200 ? "rounded-xl" : "rounded-3xl"}`}
-      style={{ height, width: slides.length > 1 ? height : undefined }}
+      // An official player makes its tile higher.
+      style={{ minHeight: height, width: slides.length > 1 ? height : undefined }}
     >
       <MediaTile slide={slide} {...owner} />
     </View>
   ));
   if (slides.length <= 1) return tiles;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      snapToInterval={height + GAP}
-      decelerationRate="fast"
-      contentContainerStyle={{ gap: GAP }}
-    >
-      {tiles}
-    </ScrollView>
+    <SlideFrame>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={height + GAP}
+        decelerationRate="fast"
+        contentContainerStyle={{ gap: GAP }}
+      >
+        {tiles}
+      </ScrollView>
+    </SlideFrame>
   );
 }

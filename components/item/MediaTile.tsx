@@ -29,19 +29,21 @@ export function slidesOf({
   embedHtml,
   durationSec,
 }: ShownItem): Slide[] {
-  if (media.some(isViewable)) return media.filter(isViewable);
-  const cover: Slide =
-    kind === "video"
-      ? {
-          type: "video",
-          localPath: null,
-          posterPath: thumbnailPath,
-          embedHtml,
-          durationSec,
-          alt: null,
-        }
-      : { type: "image", localPath: thumbnailPath, posterPath: null, durationSec: null, alt: null };
-  return [cover].filter(isViewable);
+  const shown: Slide[] = media.filter(isViewable);
+  const blank = { localPath: null, posterPath: null, durationSec: null, alt: null };
+  if (kind !== "video") {
+    const cover: Slide = { ...blank, type: "image", localPath: thumbnailPath };
+    return shown.length > 0 ? shown : [cover].filter(isViewable);
+  }
+
+  const withItemDetails = (video: Slide): Slide => ({
+    ...video,
+    posterPath: video.posterPath ?? thumbnailPath,
+    durationSec: video.durationSec ?? durationSec,
+    embedHtml: video.localPath ? null : embedHtml,
+  });
+  if (shown.length === 0) return [withItemDetails({ ...blank, type: "video" })].filter(isViewable);
+  return shown.map((slide) => (slide.type === "video" ? withItemDetails(slide) : slide));
 }
 
 export interface MediaOwner {

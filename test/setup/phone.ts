@@ -12,6 +12,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-video", () => jest.requireActual("@/test/fakes/expoVideo"));
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 jest.mock("@/global.css", () => ({}));
 

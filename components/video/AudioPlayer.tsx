@@ -1,0 +1,74 @@
+import { VideoView } from "expo-video";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { ShownItem } from "@/db/shownItems";
+import { useEpisodePlayer } from "@/hooks/useEpisodePlayer";
+import type { FilePlayer } from "@/hooks/useFilePlayer";
+
+import { CannotPlay } from "./CannotPlay";
+import { SeekBar } from "./SeekBar";
+
+function SkipButton({ audio, seconds }: { audio: FilePlayer; seconds: number }) {
+  const isBack = seconds < 0;
+  return (
+    <Touchable
+      label={`${isBack ? "Back" : "Forward"} ${Math.abs(seconds)} seconds`}
+      className="min-h-12 w-11 items-center justify-center"
+      onPress={() => audio.seekTo(audio.positionSec + seconds)}
+    >
+      <Icon name={isBack ? "play-back" : "play-forward"} size={22} tone="title" />
+      <Text variant="count" tone="muted">{`${Math.abs(seconds)}s`}</Text>
+    </Touchable>
+  );
+}
+
+/** The controls of an episode whose audio is kept. */
+export function AudioPlayer({ item, uri }: { item: ShownItem; uri: string }): ReactNode {
+  const audio = useEpisodePlayer(item, uri);
+  if (audio.hasFailed) return <CannotPlay reason="unreadable" originalUrl={null} />;
+  return (
+    <View className="gap-1">
+      {/* Android lets the screen sleep, which would stop the episode, unless a player has a view. */}
+      <VideoView
+        aria-hidden
+        player={audio.player}
+        nativeControls={false}
+        surfaceType="textureView"
+        style={{ position: "absolute", width: 1, height: 1, opacity: 0 }}
+      />
+      <View className="flex-row">
+        <SeekBar file={audio} />
+      </View>
+      <View className="w-full max-w-80 flex-row items-center justify-between self-center">
+        <Touchable
+          label={`Speed, now ${audio.speed}×`}
+          className="min-h-11 w-12 items-center justify-center rounded-2xl bg-accentTint"
+          onPress={audio.nextSpeed}
+        >
+          <Text variant="count" tone="accent">{`${audio.speed}×`}</Text>
+        </Touchable>
+        <SkipButton audio={audio} seconds={-15} />
+        <Touchable
+          label={audio.isPlaying ? "Pause" : "Play"}
+          haptic="medium"
+          className="h-16 w-16 items-center justify-center rounded-3xl bg-accentFill"
+          onPress={audio.toggle}
+        >
+          <Icon name={audio.isPlaying ? "pause" : "play"} size={28} tone="onFill" />
+        </Touchable>
+        <SkipButton audio={audio} seconds={30} />
+        <Touchable
+          label="Start over"
+          className="min-h-11 w-12 items-center justify-center rounded-2xl bg-accentTint"
+          onPress={() => audio.seekTo(0)}
+        >
+          <Icon name="refresh" size={18} tone="accent" />
+        </Touchable>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import type { ShownItem } from "@/db/shownItems";
+import { useFileUri } from "@/hooks/useFileUri";
+import { useTurn } from "@/hooks/useTurn";
+
+import { AudioPlayer } from "./AudioPlayer";
+import { CannotPlay } from "./CannotPlay";
+import { clipOf, type OnlineClip } from "./clip";
+import { OfficialPlayer } from "./OfficialPlayer";
+
+function OnlineEpisode({ clip }: { clip: OnlineClip }) {
+  const turn = useTurn();
+  if (!turn.isHeld) return <Button icon="play" label="Play online" onPress={turn.take} />;
+  return (
+    <View className="h-44 overflow-hidden rounded-xl">
+      <OfficialPlayer clip={clip} />
+    </View>
+  );
+}
+
+/** Plays the kept recording, or else offers the platform's own player. */
+export function EpisodePlayer({ item }: { item: ShownItem }): ReactNode {
+  const uriOf = useFileUri();
+  const recording = item.media.find(({ type }) => type === "audio" || type === "video");
+  const localPath = recording?.localPath ?? null;
+  const clip = clipOf(item, { localPath, embedHtml: item.embedHtml }, uriOf);
+
+  if (clip.plays === "file") return <AudioPlayer key={clip.uri} item={item} uri={clip.uri} />;
+  if (clip.plays === "online") return <OnlineEpisode clip={clip} />;
+  return item.status !== "pending" && <CannotPlay reason="notKept" originalUrl={null} />;
+}

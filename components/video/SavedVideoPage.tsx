@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import type { VideoRef } from "@/db/videos";
+import { useFileUri } from "@/hooks/useFileUri";
+import { useItem } from "@/hooks/useItem";
+
+import { clipOf } from "./clip";
+import { ItemCaption } from "./ItemCaption";
+import { type PageState, VideoPage } from "./VideoPage";
+
+function Warning({ warning, onShow }: { warning: string; onShow: () => void }) {
+  return (
+    <View className="max-w-dialog flex-1 items-center justify-center gap-3 self-center px-8">
+      <Icon name="eye-off-outline" size={42} tone="accent" />
+      <Text role="heading" variant="title">
+        Content warning
+      </Text>
+      <Text tone="body" numberOfLines={4} className="text-center">
+        {warning}
+      </Text>
+      <Button look="secondary" label="Show" className="mt-2 min-w-32" onPress={onShow} />
+    </View>
+  );
+}
+
+interface Props extends PageState {
+  video: VideoRef;
+  /** The user opened this one from its card, past any content warning. */
+  wasChosen: boolean;
+}
+
+export function SavedVideoPage({ video, wasChosen, ...state }: Props): ReactNode {
+  const item = useItem(video.itemId);
+  const uriOf = useFileUri();
+  const [isUnfolded, setUnfolded] = useState(wasChosen);
+  if (!item) return null;
+  if (item.contentWarning && !isUnfolded) {
+    return <Warning warning={item.contentWarning} onShow={() => setUnfolded(true)} />;
+  }
+
+  // A file that is only on another device is not among the item's paths.
+  const kept = [...item.media, ...(item.quotedItem?.media ?? [])].find(
+    ({ localPath }) => localPath !== null && localPath === video.path,
+  );
+  const clip = clipOf(item, kept ?? { localPath: null, embedHtml: item.embedHtml }, uriOf);
+  return (
+    <VideoPage
+      {...state}
+      clip={clip}
+      posterPath={kept?.posterPath ?? item.thumbnailPath}
+      caption={<ItemCaption item={item} clip={clip} />}
+    />
+  );
+}
