@@ -9,12 +9,14 @@ import { startQueue } from "./saving/queue";
 import type { Device } from "./seams";
 import { SCRATCH_FOLDER } from "./storage/itemFolders";
 import { hasRoom } from "./storage/space";
+import { startSync, type Sync } from "./sync/startSync";
 
 /** All that runs for as long as the app does. */
 export interface Services {
   device: Device;
   library: Library;
   lock: Lock;
+  sync: Sync;
   notices: Subscribable<Notice>;
   stop(): void;
 }
@@ -24,6 +26,7 @@ export async function startServices(device: Device): Promise<Services> {
   await device.files.remove(SCRATCH_FOLDER);
   const notices = createEmitter<Notice>();
   const lock = createLock(device);
+  const sync = startSync({ library, device });
 
   async function warnIfFull() {
     if (!(await hasRoom(device.files))) notices.emit({ type: "storageFull" });
@@ -46,10 +49,12 @@ export async function startServices(device: Device): Promise<Services> {
     device,
     library,
     lock,
+    sync,
     notices,
     stop() {
       stopQueue();
       lock.stop();
+      sync.stop();
     },
   };
 }

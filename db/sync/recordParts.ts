@@ -102,7 +102,10 @@ export function setExtendedCopy(tx: Database, itemId: string, isExtended: boolea
 }
 
 /** The rows that these paths have, whichever items own them. */
-export function findFiles(db: Database, paths: string[]): (typeof itemFiles.$inferSelect)[] {
+export function findFiles(
+  db: Database,
+  paths: readonly string[],
+): (typeof itemFiles.$inferSelect)[] {
   if (paths.length === 0) return [];
   return db.select().from(itemFiles).where(inArray(itemFiles.path, paths)).all();
 }

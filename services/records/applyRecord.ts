@@ -7,7 +7,7 @@ import { currentIdOf } from "@/db/sync/tombstones";
 import { siteOf } from "@/lib/links";
 
 import { areTwins, hasContent } from "./mergeCopies";
-import { mergeFeeds } from "./mergeFeeds";
+import { isLocked, mergeFeeds } from "./mergeFeeds";
 import { idsOf, mergeItems } from "./mergeItems";
 import { isEqual } from "./order";
 import { readFeedRecord, readItemRecord, readItemState } from "./readRecords";
@@ -28,6 +28,8 @@ export interface Applied {
   record: LibraryRecord;
   /** The items and tombstones that went into it, as they were. */
   replaced: ItemState[];
+  /** A feed changed in a way that may hide or show any of its items. */
+  altersVisibility: boolean;
 }
 
 /** Merges a checked record into the library. Null, with nothing changed, if it claims what is another's. */
@@ -40,7 +42,9 @@ function applyFeed(tx: Database, incoming: FeedRecord): Applied | null {
   if (!held && findAnyFeed(tx, incoming.id)?.localFolderBookmark) return null;
   const record = held ? mergeFeeds(held, incoming) : incoming;
   if (!isEqual(record, held)) writeFeedRecord(tx, record);
-  return { record, replaced: [] };
+  const isAsBefore =
+    held && isLocked(held) === isLocked(record) && isEqual(held.deletion, record.deletion);
+  return { record, replaced: [], altersVisibility: !isAsBefore };
 }
 
 /** What the library holds under any of the record's ids. */
@@ -65,7 +69,7 @@ function applyItem(tx: Database, incoming: ItemState, timing: Timing): Applied |
     timing.now,
   );
   if (record.type === "item") settleFetchJob(tx, record, timing.fetchAt);
-  return { record, replaced };
+  return { record, replaced, altersVisibility: false };
 }
 
 /** Other items that are saves of the same link. */

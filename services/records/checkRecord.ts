@@ -20,15 +20,6 @@ const typed = object({
     .oneOf(["item", "feed", "tombstone"] as const),
 });
 
-function parse(value: unknown): LibraryRecord | null {
-  try {
-    const { type } = typed.validateSync(value, { strict: true });
-    return schemas[type].validateSync(value, { stripUnknown: true });
-  } catch {
-    return null;
-  }
-}
-
 /** A copy that could name any path could show a locked item's pictures. */
 function namesOnlyItsOwnFiles(copy: CopyRecord): boolean {
   const { quotedItem, article } = copy;
@@ -65,14 +56,23 @@ function altersHome({ id, options, lockClaims, deletion }: FeedRecord): boolean 
   return id === HOME_FEED_ID && !(isAsMade && deletion.deletedAt === null);
 }
 
-/** A record from a sync folder or an archive, made safe to store. Null when it is not one of ours. */
-export function checkRecord(value: unknown): LibraryRecord | null {
-  const record = parse(value);
-  if (!record) return null;
+function check(value: unknown): LibraryRecord | null {
+  const { type } = typed.validateSync(value, { strict: true });
+  const record = schemas[type].validateSync(value, { stripUnknown: true });
   if (record.type === "feed") return altersHome(record) ? null : record;
 
   const hasLowestId = record.formerIds.every((formerId) => record.id < formerId);
   if (!hasLowestId) return null;
   if (record.type === "tombstone") return record;
   return namesOnlyItsOwnFiles(record.copy) ? { ...record, copy: withSafeHtml(record.copy) } : null;
+}
+
+/** A record from a sync folder or an archive, made safe to store. Null when it is not one of ours. */
+export function checkRecord(value: unknown): LibraryRecord | null {
+  try {
+    return check(value);
+  } catch {
+    // It has the wrong shape, or HTML that is too complex to read.
+    return null;
+  }
 }

@@ -13,6 +13,9 @@ import { parseWebUrl } from "@/lib/links";
 /** The furthest that a `Date` reaches from 1970, in milliseconds. */
 const LAST_TIME = 8.64e15;
 
+/** More than the files of a post, its quote, an article and its snapshot together. */
+const LONGEST_LIST = 5000;
+
 /** Schemes that run code, open local content or make the device act, rather than open a profile. */
 const UNSAFE_SCHEME =
   /^(about|android-app|app-prefs|blob|content|data|facetime.*|file|filesystem|intent|itms-services|jar|javascript|shortcuts|sms|tel.*|vbscript|view-source)$/i;
@@ -26,8 +29,12 @@ function isAppLink(value: string): boolean {
 
 export const flag = boolean().required();
 export const text = string().nullable().defined();
-export const size = number().min(0).max(Number.MAX_SAFE_INTEGER);
-export const measure = size.nullable().defined();
+export const amount = number().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER);
+export const measure = amount.nullable().defined();
+export const size = amount.min(0).required();
+export const share = number()
+  .required()
+  .transform((value) => Math.min(1, Math.max(0, value)));
 
 /** Milliseconds since 1970. */
 export const time = number().min(-LAST_TIME).max(LAST_TIME).defined();
@@ -58,5 +65,6 @@ export function setOf<Value>(
 ): ArraySchema<Value[], AnyObject> {
   return array(value)
     .required()
+    .max(LONGEST_LIST)
     .test("unique", (values) => new Set(values.map(keyOf)).size === values.length);
 }

@@ -13,6 +13,10 @@ const SNAPSHOT_BYTES = 3 * limits.pageBytes;
 
 const folderOf = (path: string) => path.slice(0, path.lastIndexOf("/"));
 
+function findMissing({ db }: Library, paths: readonly string[]) {
+  return findFiles(db, paths).filter((file) => !file.isOnDevice);
+}
+
 /** A page from outside is sealed again, so that it can run nothing and call nobody. */
 async function makeSafe(files: Files, path: string): Promise<boolean> {
   if (!path.endsWith(".html")) return true;
@@ -23,7 +27,8 @@ async function makeSafe(files: Files, path: string): Promise<boolean> {
 }
 
 async function receiveFolder(library: Library, paths: string[], write: WriteFile) {
-  const missing = findFiles(library.db, paths).filter((file) => !file.isOnDevice);
+  // Asked again, since other work may have had its turn in the folder first.
+  const missing = findMissing(library, paths);
   const received: string[] = [];
   for (const { path } of missing) {
     if ((await write(path)) && (await makeSafe(library.files, path))) received.push(path);
@@ -43,8 +48,10 @@ export async function receiveFiles(
   write: WriteFile,
 ): Promise<string[]> {
   const byFolder = new Map<string, string[]>();
-  for (const path of paths)
-    byFolder.set(folderOf(path), [...(byFolder.get(folderOf(path)) ?? []), path]);
+  for (const { path } of findMissing(library, paths)) {
+    const folder = folderOf(path);
+    byFolder.set(folder, [...(byFolder.get(folder) ?? []), path]);
+  }
 
   const received: string[] = [];
   for (const [folder, wanted] of byFolder) {

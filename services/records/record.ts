@@ -8,6 +8,7 @@ import { itemKinds, itemStatuses, mediaModes, mediaTypes } from "@/lib/item";
 import { limits } from "@/lib/limits";
 
 import {
+  amount,
   filePath,
   flag,
   id,
@@ -15,6 +16,7 @@ import {
   optionalAppLink,
   optionalWebUrl,
   setOf,
+  share,
   size,
   text,
   time,
@@ -22,9 +24,6 @@ import {
 } from "./fields";
 
 export const RECORD_VERSION = 1;
-
-/** More than a post, its quote, an article and its snapshot can own together. */
-const MOST_FILES = 5000;
 
 const choice = <Value extends string>(values: readonly Value[]) =>
   string().required().oneOf(values);
@@ -60,7 +59,7 @@ const linkPreview = object({
 });
 
 const article = object({
-  wordCount: size.required(),
+  wordCount: size,
   siteName: text,
   // Files are sealed on arrival by this extension, so no other may be opened as a page.
   snapshotHtmlPath: filePath.matches(/\.html$/).nullable(),
@@ -68,7 +67,7 @@ const article = object({
   cleanHtml: string().defined(),
 });
 
-const file = object({ path: filePath, bytes: size.required(), remoteUrl: optionalWebUrl });
+const file = object({ path: filePath, bytes: size, remoteUrl: optionalWebUrl });
 
 const copy = object({
   kind: choice(itemKinds),
@@ -91,7 +90,7 @@ const copy = object({
   authorAvatarPath: filePath.nullable(),
   quotedItem: quotedItem.nullable(),
   links: array(linkPreview).nullable().defined(),
-  counts: object({ likes: size, reposts: size, replies: size, views: size }).nullable(),
+  counts: object({ likes: amount, reposts: amount, replies: amount, views: amount }).nullable(),
   thumbnailPath: filePath.nullable(),
   embedHtml: text,
   durationSec: measure,
@@ -102,7 +101,7 @@ const copy = object({
     .required()
     .max(limits.mediaPerItem),
   article: article.nullable(),
-  files: setOf(file, ({ path }) => path).max(MOST_FILES),
+  files: setOf(file, ({ path }) => path),
   updatedAt: time,
 });
 
@@ -117,9 +116,9 @@ export const itemSchema = object({
   type: choice(["item"]),
   id,
   formerIds,
-  formerUrls: array(webUrl).required(),
+  formerUrls: setOf(webUrl, String),
   copy,
-  reading: object({ readAt: time.nullable(), progress: size.required(), updatedAt: time }),
+  reading: object({ readAt: time.nullable(), progress: share, updatedAt: time }),
   deletion,
   memberships: setOf(membership, ({ feedId }) => feedId),
 });
@@ -150,7 +149,7 @@ export const feedSchema = object({
   }),
   /** The feed is locked while any claim is not lifted. */
   lockClaims: setOf(lockClaim, ({ deviceId }) => deviceId),
-  placing: object({ position: size.required(), updatedAt: time }),
+  placing: object({ position: size, updatedAt: time }),
   deletion,
 });
 

@@ -2,11 +2,10 @@ import type { Database } from "@/db/database";
 import { setFeedLock } from "@/db/feeds";
 import type { Library } from "@/services/library/library";
 
+import { applyAll } from "./applyAll";
 import { type Applied, applyRecord, heldStates } from "./applyRecord";
-import { inSlices } from "./inSlices";
 import { isLocked } from "./mergeFeeds";
 import { readFeedRecord } from "./readRecords";
-import { reuseFiles } from "./receiveFiles";
 import type { LibraryRecord } from "./record";
 
 /** The stamps of the deletions that the library holds against this record. */
@@ -35,17 +34,9 @@ function restoreRecord(tx: Database, record: LibraryRecord, now: number): Applie
  * Merges an archive's checked records as sync would, but also brings back what was deleted since.
  * Give feeds before their items, which hide until then. Resolves to how many were refused.
  */
-export async function restoreRecords(
+export function restoreRecords(
   library: Library,
   records: readonly LibraryRecord[],
 ): Promise<number> {
-  const results: (Applied | null)[] = [];
-  await inSlices(records, (slice) =>
-    library.commit("everything", (tx, now) => {
-      for (const record of slice) results.push(restoreRecord(tx, record, now));
-    }),
-  );
-  const applied = results.filter((result) => result !== null);
-  await reuseFiles(library, applied);
-  return results.length - applied.length;
+  return applyAll(library, records, restoreRecord);
 }

@@ -15,11 +15,13 @@ function worthRewriting(batches: KnownBatch[]): KnownBatch[] {
 }
 
 /**
- * Keeps the cloud from growing for ever. What still counts in a batch is sent again, and a batch
- * is removed only when others hold the newest state of all its records. Any device may do this.
+ * Sends what is queued, and keeps the cloud from growing for ever. What still counts in an untidy
+ * batch is sent again, and a batch is removed only when others hold the newest state of all its
+ * records. Any device may do this to any batch that it has read.
  */
-export async function compact(pass: Pass): Promise<void> {
+export async function sendAndCompact(pass: Pass): Promise<void> {
   const { db } = pass.library;
+  await sendRecords(pass);
   for (const batch of worthRewriting(listBatches(db))) requeueBatch(db, batch.id);
   await sendRecords(pass);
 

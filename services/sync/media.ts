@@ -11,8 +11,22 @@ import { findFiles } from "@/db/sync/recordParts";
 import { receiveFiles } from "@/services/records/receiveFiles";
 import { hasRoom } from "@/services/storage/space";
 
+import { sendAndCompact } from "./compact";
 import type { Pass } from "./pass";
-import { sendRecords } from "./sendRecords";
+
+const RECORDS_EVERY_MS = 15_000;
+
+/** Media can take hours, and a new save should not wait behind it. Await the result between files. */
+function givingWayToRecords(pass: Pass): () => Promise<void> {
+  const { now } = pass.library;
+  let sentAt = now();
+  return async () => {
+    await pass.breathe();
+    if (now() - sentAt < RECORDS_EVERY_MS) return;
+    await sendAndCompact(pass);
+    sentAt = now();
+  };
+}
 
 async function eachPage(
   pass: Pass,
@@ -32,6 +46,7 @@ async function eachPage(
 export function removeReleasedMedia(pass: Pass): Promise<void> {
   return eachPage(pass, releasedPaths, async (paths) => {
     for (const path of paths) {
+      await pass.breathe();
       await pass.store.delete(path);
       forgetReleased(pass.library.db, path);
     }
@@ -48,10 +63,10 @@ export function noteLostMedia(pass: Pass, inStore: ReadonlySet<string>): Promise
 
 export function sendMedia(pass: Pass): Promise<void> {
   const { db, files } = pass.library;
+  const giveWay = givingWayToRecords(pass);
   return eachPage(pass, unsentPaths, async (paths) => {
     for (const path of paths) {
-      // Media can take hours, and a new save should not wait behind it.
-      await sendRecords(pass);
+      await giveWay();
       if ((await files.size(path)) === null) continue;
       await pass.store.putMedia(path, path);
       setStored(db, [path], true);
@@ -62,9 +77,10 @@ export function sendMedia(pass: Pass): Promise<void> {
 /** Resolves to how many files the store lists but could not give yet, or that did not fit. */
 export async function receiveMedia(pass: Pass, inStore: ReadonlySet<string>): Promise<number> {
   const { db, files } = pass.library;
+  const giveWay = givingWayToRecords(pass);
 
   async function download(path: string): Promise<boolean> {
-    await sendRecords(pass);
+    await giveWay();
     const [file] = findFiles(db, [path]);
     return (
       file !== undefined && (await hasRoom(files, file.bytes)) && pass.store.getMedia(path, path)

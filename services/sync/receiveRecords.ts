@@ -1,10 +1,9 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import { forgetBatch, requeueBatch } from "@/db/sync/batches";
-import { type Applied, applyRecord } from "@/services/records/applyRecord";
-import { inSlices } from "@/services/records/inSlices";
+import { applyAll } from "@/services/records/applyAll";
+import { applyRecord } from "@/services/records/applyRecord";
 import { sortedBy } from "@/services/records/order";
-import { reuseFiles } from "@/services/records/receiveFiles";
 
 import { enterBatch, sight, type Sighting } from "./ledger";
 import type { Pass } from "./pass";
@@ -21,24 +20,16 @@ async function receiveBatch({ library }: Pass, arrival: Arrival): Promise<Recept
   // Loaded only now, so that a launch with nothing to receive does not pay for the HTML parser.
   const { checkRecord } = await import("@/services/records/checkRecord");
 
-  const applied: Applied[] = [];
   const sightings: Sighting[] = [];
-  await inSlices(values, (slice) =>
-    library.commit("everything", (tx, now) => {
-      for (const value of slice) {
-        const record = checkRecord(value);
-        const result =
-          record && applyRecord(tx, record, { now, fetchAt: now + FETCH_HEAD_START_MS });
-        if (!record || !result) continue;
-        applied.push(result);
-        sightings.push(sight(tx, record, result.record));
-      }
-    }),
-  );
-  await reuseFiles(library, applied);
+  const refused = await applyAll(library, values, (tx, value, now) => {
+    const record = checkRecord(value);
+    const applied = record && applyRecord(tx, record, { now, fetchAt: now + FETCH_HEAD_START_MS });
+    if (applied) sightings.push(sight(tx, record, applied.record));
+    return applied;
+  });
 
   // It stays out of the ledger, so it is never removed, and a later version of the app reads it.
-  if (sightings.length < values.length) return "unreadable";
+  if (refused > 0) return "unreadable";
   library.commit([], (tx) => enterBatch(tx, arrival.id, sightings));
   return "merged";
 }

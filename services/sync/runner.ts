@@ -20,7 +20,7 @@ export interface RunResult {
   retryInMs?: number;
 }
 
-/** Gives a function that runs one sync with the chosen place, and puts any failure into words. */
+/** Gives a function that runs one sync with the chosen place, and names any failure. */
 export function createRunner(
   library: Library,
   openSyncStore: Device["openSyncStore"],
@@ -29,9 +29,13 @@ export function createRunner(
   let store: SyncStore | null = null;
   let waits = 0;
 
-  async function run(depth: Depth, signal: AbortSignal): Promise<RunResult> {
+  async function open(): Promise<SyncStore | null> {
     const place = readPlace(library.db);
-    if (depth === "full" || !store) store = place && (await openSyncStore(place).catch(() => null));
+    return place && openSyncStore(place).catch(() => null);
+  }
+
+  async function run(depth: Depth, signal: AbortSignal): Promise<RunResult> {
+    if (depth === "full" || !store) store = await open();
     if (!store) return { problem: "unreachable" };
 
     const { syncOnce } = await import("./syncOnce");
@@ -44,10 +48,12 @@ export function createRunner(
   }
 
   async function explainFailure(): Promise<RunResult> {
-    store = null;
+    store = await open();
+    if (!store) return { problem: "unreachable" };
     const isFull = !(await hasRoom(library.files).catch(() => true));
     return { problem: isFull ? "storageFull" : "refused" };
   }
 
-  return (depth, signal) => run(depth, signal).catch(explainFailure);
+  return (depth, signal) =>
+    run(depth, signal).catch(() => (signal.aborted ? { problem: null } : explainFailure()));
 }

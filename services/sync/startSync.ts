@@ -7,7 +7,7 @@ import type { SyncPlace } from "@/lib/syncPlace";
 import { createWatched, type Watched } from "@/lib/watched";
 import type { Library } from "@/services/library/library";
 import { changeSettings } from "@/services/library/settings";
-import type { Device } from "@/services/seams";
+import type { AppPhase, Device } from "@/services/seams";
 
 import { createRunner, type SyncProblem } from "./runner";
 import { createSchedule } from "./schedule";
@@ -48,6 +48,7 @@ export function startSync({ library, device }: SyncParts): Sync {
   const runOnce = createRunner(library, device.openSyncStore);
   const schedule = createSchedule(run);
   const status = createWatched(statusWith(null));
+  let isAway = device.phase.get() === "background";
 
   function statusWith(problem: SyncProblem | null): SyncStatus {
     const { syncEnabled, syncMedia, lastSyncAt } = readSettings(db);
@@ -80,14 +81,19 @@ export function startSync({ library, device }: SyncParts): Sync {
     request("full");
   }
 
+  /** A system prompt also ends in "active", but is no return to the app. */
+  function followPhase(phase: AppPhase) {
+    if (phase === "inactive") return;
+    if (phase === "active" && isAway) request("full");
+    isAway = phase === "background";
+    // People switch away right after sharing, and timers stop in the background.
+    if (isAway) sendChanges(0);
+  }
+
   const subscriptions = [
     library.changes.subscribe(() => sendChanges(AFTER_CHANGE_MS)),
     device.online.subscribe((isOnline) => isOnline && request("full")),
-    device.phase.subscribe((phase) => {
-      if (phase === "active") request("full");
-      // People switch away right after sharing, and timers stop in the background.
-      if (phase === "background") sendChanges(0);
-    }),
+    device.phase.subscribe(followPhase),
   ];
   request("full", AFTER_LAUNCH_MS);
 

@@ -3,11 +3,10 @@ import { listBatches } from "@/db/sync/batches";
 import { createPacer } from "@/lib/pacer";
 import type { Library } from "@/services/library/library";
 
-import { compact } from "./compact";
+import { sendAndCompact } from "./compact";
 import { noteLostMedia, receiveMedia, removeReleasedMedia, sendMedia } from "./media";
 import type { Pass } from "./pass";
 import { receiveRecords } from "./receiveRecords";
-import { sendRecords } from "./sendRecords";
 import type { SyncStore } from "./SyncStore";
 
 /** A quick sync lists the cloud's media only if records arrived, so it costs what the change does. */
@@ -47,8 +46,7 @@ export async function syncOnce(parts: SyncParts, depth: Depth): Promise<SyncOutc
   const receptions = await receiveRecords(pass, listing);
   // Removal comes before any write, since it is what frees a full cloud.
   await removeReleasedMedia(pass);
-  await sendRecords(pass);
-  await compact(pass);
+  await sendAndCompact(pass);
 
   const { syncMedia } = readSettings(db);
   let outstanding = 0;

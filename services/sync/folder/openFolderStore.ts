@@ -1,14 +1,15 @@
 import { MB } from "@/lib/limits";
 import type { SyncPlace } from "@/lib/syncPlace";
 import type { Device, OutsideFolder } from "@/services/seams";
-import { SCRATCH_FOLDER } from "@/services/storage/itemFolders";
+import { inScratchFolder } from "@/services/storage/scratch";
 import type { SyncStore } from "@/services/sync/SyncStore";
 
 import { checkedFolder } from "./checkedFolder";
 import { fromJsonLines, toJsonLines } from "./jsonLines";
+import { mediaFolder } from "./mediaFolder";
 
-export const RECORDS_FOLDER = "tuckaway-records-v1";
-export const MEDIA_FOLDER = "tuckaway-media-v1";
+const RECORDS_FOLDER = "tuckaway-records-v1";
+const MEDIA_FOLDER = "tuckaway-media-v1";
 
 /** Several times the largest batch that the app writes. */
 const MOST_BATCH_BYTES = 64 * MB;
@@ -18,19 +19,12 @@ export async function createFolderStore(
   device: Pick<Device, "files" | "newId">,
   root: OutsideFolder,
 ): Promise<SyncStore> {
-  const { files, newId } = device;
+  const { files } = device;
   const batches = checkedFolder(device, await root.child(RECORDS_FOLDER), "jsonl");
-  // Under their own extensions, a gallery app would index the pictures, a locked feed's too.
-  const media = checkedFolder(device, await root.child(MEDIA_FOLDER), "bin");
+  const media = mediaFolder(device, await root.child(MEDIA_FOLDER));
 
-  async function withScratchFile<Result>(work: (path: string) => Promise<Result>) {
-    const path = `${SCRATCH_FOLDER}/${newId()}.jsonl`;
-    try {
-      return await work(path);
-    } finally {
-      await files.remove(path);
-    }
-  }
+  const withScratchFile = <Result>(work: (path: string) => Promise<Result>) =>
+    inScratchFolder(device, (folder) => work(`${folder}/batch.jsonl`));
 
   const readBatch = (id: string) =>
     withScratchFile(async (path) => {

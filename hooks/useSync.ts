@@ -1,0 +1,62 @@
+import { countWaiting } from "@/db/sync/queue";
+import type { SyncPlace } from "@/lib/syncPlace";
+import { hasLockedFeed, type SyncStatus } from "@/services/sync/startSync";
+
+import { useAttempt } from "./useAttempt";
+import { useLibraryRead } from "./useLibraryRead";
+import { useServices } from "./useServices";
+import { useUnlock } from "./useUnlock";
+import { useWatched } from "./useWatched";
+
+const NOT_SAVED = "That setting couldn't be saved.";
+
+interface SyncControls {
+  status: SyncStatus;
+  /** How many changes have not been sent. */
+  waiting: number;
+  hasICloud: boolean;
+  setEnabled: (isOn: boolean) => void;
+  setSyncMedia: (isOn: boolean) => void;
+  chooseICloud: () => void;
+  chooseFolder: () => void;
+  syncNow: () => void;
+}
+
+export function useSync(): SyncControls {
+  const { device, library, lock, sync } = useServices();
+  const status = useWatched(sync.status);
+  const waiting = useLibraryRead(["list", "waitingToSync"], countWaiting);
+  const attempt = useAttempt();
+  const unlock = useUnlock();
+  const hasICloud = device.outsideFolders.openICloud !== undefined;
+
+  const choose = (pick: () => Promise<SyncPlace | null>) =>
+    attempt("That place couldn't be chosen. Try again.", async () => {
+      if (hasLockedFeed(library) && !(await unlock("Unlock to choose where to sync"))) return;
+      const place = await pick();
+      if (place) sync.choosePlace(lock.access.get(), place);
+    });
+
+  const chooseICloud = () => choose(async () => ({ type: "iCloud" }));
+  const chooseFolder = () =>
+    choose(async () => {
+      const folder = await lock.duringErrand(() => device.pickers.pickFolder());
+      return folder && { type: "folder", ...folder };
+    });
+
+  function setEnabled(syncEnabled: boolean) {
+    if (status.place) return attempt(NOT_SAVED, () => sync.change({ syncEnabled }));
+    return hasICloud ? chooseICloud() : chooseFolder();
+  }
+
+  return {
+    status,
+    waiting,
+    hasICloud,
+    setEnabled,
+    setSyncMedia: (syncMedia) => attempt(NOT_SAVED, () => sync.change({ syncMedia })),
+    chooseICloud,
+    chooseFolder,
+    syncNow: sync.syncNow,
+  };
+}
