@@ -12,6 +12,17 @@ const playerHosts = new Set([
   "embed.podcasts.apple.com",
 ]);
 
+/** These hosts also serve pages that anyone can write, so only the player's own path counts. */
+const playerPages = [
+  /^www\.tiktok\.com\/player\/v1\/\d+$/,
+  /^open\.douyin\.com\/player\/video$/,
+  /^vk\.com\/video_ext\.php$/,
+];
+
+function isPlayer({ hostname, pathname }: URL): boolean {
+  return playerHosts.has(hostname) || playerPages.some((page) => page.test(hostname + pathname));
+}
+
 export function toEmbedHtml(playerUrl: string): string {
   return `<iframe src="${playerUrl.replaceAll("&", "&amp;").replaceAll('"', "%22")}"></iframe>`;
 }
@@ -23,5 +34,5 @@ export function toEmbedHtml(playerUrl: string): string {
 export function playerUrlOf(embedHtml: string | null): URL | null {
   const source = embedHtml?.match(/ src="([^"]+)"/)?.[1];
   const url = source ? parseWebUrl(source.replaceAll("&amp;", "&")) : null;
-  return url?.protocol === "https:" && playerHosts.has(url.hostname) ? url : null;
+  return url?.protocol === "https:" && isPlayer(url) ? url : null;
 }

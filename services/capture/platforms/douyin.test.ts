@@ -58,6 +58,10 @@ test("the view count, which is always zero, is left out", async () => {
   expect((await fetchPost(video))?.counts).toEqual({ likes: 12 });
 });
 
+test("a video names its official player", async () => {
+  expect((await fetchPost(video))?.embedUrl).toContain(`open.douyin.com/player/video?vid=${ID}`);
+});
+
 test("a photo post keeps every photo, and not its music", async () => {
   expect(await fetchPost(photos)).toMatchObject({
     kind: "post",

@@ -101,9 +101,9 @@ function matchProfile(url: URL): PlatformLink | null {
   });
 }
 
-function fetchPost(http: Http, id: string): Promise<Findings | null> {
+async function fetchPost(http: Http, id: string): Promise<Findings | null> {
   const slides = `${SHARE_SITE}/web/api/v2/aweme/slidesinfo/?aweme_ids=%5B${id}%5D`;
-  return firstFound(
+  const post = await firstFound(
     () => fromSlides(http, slides, id),
     // Photo posts are listed only for this source.
     () => fromSlides(http, `${slides}&request_source=200`, id),
@@ -111,6 +111,9 @@ function fetchPost(http: Http, id: string): Promise<Findings | null> {
     () => fromSelection(http, id),
     () => fromPlayer(http, id),
   );
+  // The player stands in whenever the file is not kept.
+  const embedUrl = `https://open.douyin.com/player/video?vid=${id}&autoplay=0`;
+  return post?.kind === "video" ? { ...post, embedUrl } : post;
 }
 
 async function fromSlides(http: Http, address: string, id: string): Promise<Findings | null> {

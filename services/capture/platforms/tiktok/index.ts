@@ -24,6 +24,12 @@ import { addressOf, dateOf, SITE } from "./post";
 const postPath = /^\/(?:@([\w.-]*)\/(video|photo)|v|share\/video|embed(?:\/v2)?|player\/v1)\/(\d+)/;
 const profilePath = /^\/@([\w.]+)\/?$/;
 
+interface PostLink {
+  handle?: string;
+  isPhoto: boolean;
+  id: string;
+}
+
 const oEmbedSchema = shape({
   title: text,
   author_name: text,
@@ -50,12 +56,7 @@ function matchPost(url: URL): PlatformLink | null {
   return {
     kind: isPhoto ? "post" : "video",
     canonicalUrl: addressOf(handle, isPhoto ? "photo" : "video", id),
-    fetch: (http) =>
-      firstFound(
-        () => postFromPage(http, id),
-        () => fromEmbed(http, id),
-        () => postFromOEmbed(http, { handle, isPhoto, id }),
-      ),
+    fetch: (http) => fetchPost(http, { handle, isPhoto, id }),
   };
 }
 
@@ -74,14 +75,18 @@ function matchProfile(url: URL): PlatformLink | null {
   });
 }
 
+async function fetchPost(http: Http, link: PostLink): Promise<Findings | null> {
+  const post = await firstFound(
+    () => postFromPage(http, link.id),
+    () => fromEmbed(http, link.id),
+    () => postFromOEmbed(http, link),
+  );
+  // The player stands in whenever the file is not kept.
+  return post?.kind === "video" ? { ...post, embedUrl: `${SITE}/player/v1/${link.id}` } : post;
+}
+
 const fetchOEmbed = (http: Http, url: string) =>
   getJson(http, withQuery(`${SITE}/oembed`, { url }), oEmbedSchema);
-
-interface PostLink {
-  handle?: string;
-  isPhoto: boolean;
-  id: string;
-}
 
 async function postFromOEmbed(
   http: Http,

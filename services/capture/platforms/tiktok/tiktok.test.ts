@@ -79,6 +79,10 @@ test("the video is to be fetched with the cookie that its page set", async () =>
   expect(post?.mediaHeaders).toEqual({ Referer: `${SITE}/`, Cookie: "tt_chain_token=abc" });
 });
 
+test("a video names its official player", async () => {
+  expect(await fetchPost(video)).toMatchObject({ embedUrl: `${SITE}/player/v1/${ID}` });
+});
+
 test("a photo post keeps every photo once, and no video", async () => {
   expect(await fetchPost(photos)).toMatchObject({
     kind: "post",

@@ -1,6 +1,5 @@
 import type { Findings, Platform, PlatformLink } from "@/services/capture/platforms/platform";
 import {
-  asVideo,
   findDeep,
   getJson,
   isHost,
@@ -62,6 +61,7 @@ function matchItem(url: URL): PlatformLink | null {
   return {
     kind: "video",
     canonicalUrl: `${SITE}/video${id}`,
+    embedUrl: playerOf(id, hashIn(url.search)),
     fetch: (http) => fetchVideo(http, url, id),
   };
 }
@@ -81,6 +81,13 @@ function matchProfile({ pathname }: URL): PlatformLink | null {
   });
 }
 
+const hashIn = (address: string | undefined) => address?.match(/[?&;]hash=(\w+)/)?.[1];
+
+function playerOf(videoId: string, hash: string | undefined): string {
+  const [owner, id] = videoId.split("_");
+  return `${SITE}/video_ext.php?oid=${owner}&id=${id}${hash ? `&hash=${hash}` : ""}`;
+}
+
 async function fetchVideo(http: Http, link: URL, id: string): Promise<Findings | null> {
   // A video that is shared by link opens only with these.
   const keys = link.search.match(/\b(list|hash)=[^&]+/g)?.join("&");
@@ -91,7 +98,8 @@ async function fetchVideo(http: Http, link: URL, id: string): Promise<Findings |
   return {
     title: video.title,
     authorName: video.author_name,
-    ...asVideo(undefined, { posterUrl: video.thumbnail_url }),
+    coverUrl: video.thumbnail_url,
+    embedUrl: playerOf(id, hashIn(video.html) ?? hashIn(link.search)),
   };
 }
 

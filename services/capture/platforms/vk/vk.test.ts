@@ -99,6 +99,18 @@ test("a video keeps its title and cover", async () => {
   });
 });
 
+test("a video plays with the hash that VK gives for it", async () => {
+  const response = {
+    title: "Отлив",
+    html: '<iframe src="https://vk.ru/video_ext.php?oid=-7&amp;id=9&amp;hash=abc">',
+  };
+  const routes = { "https://api.vk.com/method/video.getOembed": json({ response }) };
+
+  expect(await handler.fetch(VIDEO, routes)).toMatchObject({
+    embedUrl: "https://vk.com/video_ext.php?oid=-7&id=9&hash=abc",
+  });
+});
+
 test.each([
   ["data", pageWith("groups.getById", { groups })],
   ["tags", page({ meta: { "og:title": "Берег | VK", "og:description": "Приливы" } })],
