@@ -96,9 +96,9 @@ export function countHiddenByKinds(db: Database, access: Access, feed: FeedView)
 export function coverPaths(db: Database, access: Access, feed: FeedView, limit: number): string[] {
   const ids = feedPage(db, access, feed, null).refs.map((ref) => ref.id);
   const covers = db.all<{ path: string }>(sql`
-    select path from json_each(${JSON.stringify(ids)}) page
+    select thumbnail_path as path from json_each(${JSON.stringify(ids)}) page
     cross join items on items.id = page.value
-    cross join item_files on path = thumbnail_path
+    cross join item_files on item_files.path = thumbnail_path
     where is_on_device and content_warning is null
     order by page.key limit ${limit}
   `);

@@ -10,8 +10,11 @@ export function splitAtLinks(text: string): TextPart[] {
   const parts: TextPart[] = [];
   let rest = text;
   for (const link of findLinks(text)) {
-    // The text may lack the scheme, or have the host in capitals.
-    const address = link.replace(/^https?:\/\//, "").replace(/[^\w\s]/g, "\\$&");
+    // The text may lack the scheme and the slash after the host, or have the host in capitals.
+    const address = link
+      .replace(/^https?:\/\//, "")
+      .replace(/[^\w\s]/g, "\\$&")
+      .replace("/", "/?");
     const written = new RegExp(`(https?://)?${address}`, "i").exec(rest);
     if (!written) continue;
     parts.push({ text: rest.slice(0, written.index) }, { text: written[0], link });

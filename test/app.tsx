@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { App } from "@/app/App";
 import { createLibrary } from "@/services/library/library";
@@ -9,9 +10,14 @@ import type { Route } from "./fakes/Web";
 import { FakeWebFrame } from "./fakes/WebFrame";
 import { withTestHelpers } from "./library";
 
+function resizeWindow(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
+}
+
 /** A phone with Tuckaway installed and not yet running. `routes` are the sites that it can reach. */
 export function createPhone(routes: Record<string, Route> = {}) {
   const device = createFakeDevice(routes);
+  resizeWindow(390, 844);
 
   async function launch() {
     render(<App device={device} WebFrame={FakeWebFrame} />);
@@ -28,6 +34,7 @@ export function createPhone(routes: Record<string, Route> = {}) {
       await launch();
     },
     share: (text: string) => act(async () => device.incomingShares.emit(text)),
+    resize: (width: number, height: number) => act(async () => resizeWindow(width, height)),
     setOnline: (isOnline: boolean) => act(async () => device.online.set(isOnline)),
     setPhase: (phase: AppPhase) => act(async () => device.phase.set(phase)),
   };
@@ -58,4 +65,21 @@ export async function type(label: string, text: string) {
 export async function switchToFeed(name: string) {
   await tap(/^Switch feed/);
   await tap(name);
+}
+
+/** A list reuses its rows, so a row's place is its `index`, not its order in the tree. */
+function placeOf(element: ReturnType<typeof screen.getByText> | null): number {
+  return element === null ? 0 : (element.props.index ?? placeOf(element.parent));
+}
+
+/** The title or text of each card that is drawn, from the top. */
+export function cards(): string[] {
+  return screen
+    .queryAllByLabelText(/^More for /)
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map((button) => button.props.accessibilityLabel.replace("More for ", ""));
+}
+
+export function expectCards(names: string[]) {
+  return waitFor(() => expect(cards()).toEqual(names));
 }

@@ -25,6 +25,9 @@ const plainLetters: Record<string, string> = {
 };
 const specialLetter = new RegExp(`[${Object.keys(plainLetters).join("")}]`, "g");
 
+/** The index puts a word in place of these, or a phrase could run from one clause into the next. */
+const clauseEnd = /[。、，！？；：]/g;
+
 const SHORTEST_PREFIX = 3;
 
 function withoutAccents(text: string): string {
@@ -47,7 +50,7 @@ export function fold(text: string): string {
 
 /** Text as the index takes it, whose tokenizer then splits it at spaces and punctuation. */
 export function toIndexText(text: string): string {
-  return fold(text).replace(unspacedCharacter, " $& ");
+  return fold(text.replace(clauseEnd, "¦")).replace(unspacedCharacter, " $& ");
 }
 
 /** The words of a text as it is written, each with its place. */
@@ -64,7 +67,7 @@ export interface Phrase {
 
 /** Each run of characters between spaces is a phrase, so "e-mail" and "京都" stay together. */
 export function parseQuery(query: string): Phrase[] {
-  return fold(query)
+  return fold(query.replace(clauseEnd, " "))
     .split(/\s+/)
     .flatMap((run) => {
       const words = run.replace(/[+#]/g, " ").match(word) ?? [];

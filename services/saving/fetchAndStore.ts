@@ -58,4 +58,6 @@ export async function fetchAndStore(
     if (outcome === "worse")
       leaveAsItIs(copy.content.error ?? "The original has changed or lost content.");
   });
+  // A merge may have freed files in the other item's folder.
+  await library.folders.tidy();
 }

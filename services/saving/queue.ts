@@ -17,6 +17,7 @@ const AT_ONCE = 4;
 const HOST_GAP_MS = 400;
 const MOST_CRASHES = 2;
 const LONGEST_SLEEP_MS = 60_000;
+const UNTIL_ONLINE = { dueAt: null, lastFailure: "This device is offline." };
 
 interface QueueParts extends Pick<Device, "online" | "phase"> {
   library: Library;
@@ -93,17 +94,18 @@ export function startQueue({ library, online, phase, work, onFault }: QueueParts
     try {
       await work(job, stopped.signal);
     } catch (error) {
-      if (stopped.signal.aborted || suspensions > suspensionsBefore) return release(job, now());
+      if (stopped.signal.aborted || suspensions > suspensionsBefore)
+        return release(job, { dueAt: now() });
       if (isTemporaryFailure(error))
-        return online.get() ? retryLater(job, error) : release(job, null);
+        return online.get() ? retryLater(job, error) : release(job, UNTIL_ONLINE);
       onFault(error);
       end(job, "This link couldn't be stored on the device.");
     }
   }
 
   /** Being suspended or offline spends no try. */
-  function release(job: FetchJob, dueAt: number | null) {
-    commit([job.itemId], (tx) => updateJob(tx, job.itemId, { isRunning: false, dueAt }));
+  function release(job: FetchJob, next: Partial<FetchJob>) {
+    commit([job.itemId], (tx) => updateJob(tx, job.itemId, { ...next, isRunning: false }));
   }
 
   function retryLater(job: FetchJob, failure: HttpError) {

@@ -9,8 +9,8 @@ import { configureConnection } from "@/db/database";
 export type NodeDatabase = BetterSQLite3Database & { $client: Sqlite.Database };
 
 /** Real SQLite with the real migrations, in memory unless given a file. */
-export function openNodeDatabase(file = ":memory:"): NodeDatabase {
-  const db = drizzle(new Sqlite(file));
+export function openNodeDatabase(file = ":memory:", options?: Sqlite.Options): NodeDatabase {
+  const db = drizzle(new Sqlite(file, options));
   migrate(db, { migrationsFolder: join(__dirname, "../../drizzle") });
   configureConnection(db);
   return db;

@@ -5,18 +5,12 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 
 import { createMailbox } from "@/lib/mailbox";
 import { createWatched } from "@/lib/watched";
-import type {
-  AppPhase,
-  Device,
-  Files,
-  Images,
-  LocalSources,
-  PreferenceStorage,
-} from "@/services/seams";
+import type { AppPhase, Device, LocalSources, PreferenceStorage } from "@/services/seams";
 import { temporaryFolder } from "@/test/temporaryFolder";
 
 import { openNodeDatabase } from "./Database";
 import { createNodeFiles } from "./Files";
+import { createFakeImages } from "./Images";
 import { createMemoryCloud, createMemorySyncStore } from "./SyncStore";
 import { createFakeWeb, type Route } from "./Web";
 
@@ -24,15 +18,6 @@ import { createFakeWeb, type Route } from "./Web";
 function spied<Part extends object>(part: Part): jest.Mocked<Part> {
   const methods = Object.entries(part).map(([name, method]) => [name, jest.fn(method)]);
   return Object.fromEntries(methods);
-}
-
-/** Copies where a phone would draw. */
-function fakeImages(files: Files): Images {
-  async function copy(from: string, to: string) {
-    await files.write(to, await files.read(from));
-    return { width: 640, height: 480 };
-  }
-  return { shrink: copy, drawPoster: copy };
 }
 
 /** A bookmark is the path of a real folder. */
@@ -81,7 +66,7 @@ export function createFakeDevice(routes: Record<string, Route> = {}) {
     online,
     phase: createWatched<AppPhase>("active"),
     files,
-    images: spied(fakeImages(files)),
+    images: spied(createFakeImages(files)),
     incomingShares: createMailbox<string>(),
     biometrics: spied<Device["biometrics"]>({
       enrolled: async () => "biometrics",
