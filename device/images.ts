@@ -9,6 +9,8 @@ import { files, makeWayFor } from "./files";
 import { sideToShrink } from "./sideToShrink";
 
 const VIDEO_LOAD_MS = 15_000;
+const POSTER_EDGE = 1920;
+const STILL_EDGE = 640;
 
 /** A decoded photo takes tens of megabytes. */
 const oneAtATime = pLimit(1);
@@ -60,16 +62,23 @@ function untilLoaded(player: VideoPlayer): Promise<void> {
   });
 }
 
-function drawPoster(video: string, to: string): Promise<PixelSize> {
-  return releasing(createVideoPlayer(files.uri(video)), async (player) => {
+function readFirstFrame(uri: string, longEdge: number): Promise<VideoThumbnail> {
+  return releasing(createVideoPlayer(uri), async (player) => {
     if (player.status !== "readyToPlay") await untilLoaded(player);
-    const [frame] = await player.generateThumbnailsAsync([0]);
+    const bounds = { maxWidth: longEdge, maxHeight: longEdge };
+    const [frame] = await player.generateThumbnailsAsync([0], bounds);
     if (!frame) throw new Error("The video has no picture.");
-    return releasing(frame, () => saveJpeg(frame, to, Infinity));
+    return frame;
   });
+}
+
+async function drawPoster(video: string, to: string): Promise<PixelSize> {
+  const frame = await readFirstFrame(files.uri(video), POSTER_EDGE);
+  return releasing(frame, () => saveJpeg(frame, to, POSTER_EDGE));
 }
 
 export const images: Images = {
   shrink: (from, to, longEdge) => oneAtATime(() => saveJpeg(files.uri(from), to, longEdge)),
   drawPoster: (video, to) => oneAtATime(() => drawPoster(video, to)),
+  firstFrame: (uri) => oneAtATime(() => readFirstFrame(uri, STILL_EDGE)),
 };

@@ -20,10 +20,14 @@ export function loadVideo(src: string): Promise<HTMLVideoElement> {
   });
 }
 
-async function saveJpeg(picture: CanvasImageSource, size: PixelSize, path: string) {
+function toJpeg(picture: CanvasImageSource, size: PixelSize): Promise<Blob> {
   const canvas = new OffscreenCanvas(size.width, size.height);
   canvas.getContext("2d")?.drawImage(picture, 0, 0, size.width, size.height);
-  const body = await canvas.convertToBlob({ type: "image/jpeg" });
+  return canvas.convertToBlob({ type: "image/jpeg" });
+}
+
+async function saveJpeg(picture: CanvasImageSource, size: PixelSize, path: string) {
+  const body = await toJpeg(picture, size);
   await askDisk("write", files.uri(path), { body });
   return size;
 }
@@ -38,5 +42,10 @@ export const images: Images = {
   async drawPoster(from, to) {
     const video = await loadVideo(files.uri(from));
     return saveJpeg(video, { width: video.videoWidth, height: video.videoHeight }, to);
+  },
+  async firstFrame(uri) {
+    const video = await loadVideo(uri);
+    const size = { width: video.videoWidth, height: video.videoHeight };
+    return { ...size, uri: URL.createObjectURL(await toJpeg(video, size)) };
   },
 };
