@@ -1,0 +1,47 @@
+import { test as base, expect, type Page } from "@playwright/test";
+
+import { type Site, startSite } from "./site";
+
+/** Does what the phone's system would, through the preview's control. */
+function drivePreview(page: Page) {
+  const control = page.getByRole("dialog", { name: "Preview controls" });
+  const openControl = () => page.getByTitle("Preview controls").dispatchEvent("click");
+  const press = (name: string) => control.getByRole("button", { name }).click();
+
+  async function setSwitch(label: string, on: boolean) {
+    await openControl();
+    await control.getByLabel(label).setChecked(on);
+    await press("Close");
+  }
+
+  return {
+    async share(text: string) {
+      await openControl();
+      await control.getByLabel("Text to share").fill(text);
+      await press("Share");
+    },
+    setOffline: (offline: boolean) => setSwitch("Offline", offline),
+    setInBackground: (inBackground: boolean) => setSwitch("In the background", inBackground),
+  };
+}
+
+/** `preview` opens the app with an empty library, and fails the journey on any uncaught error. */
+export const test = base.extend<{ preview: ReturnType<typeof drivePreview>; site: Site }>({
+  preview: async ({ page }, runJourney) => {
+    const uncaught: Error[] = [];
+    page.on("pageerror", (error) => uncaught.push(error));
+    // Without Fast Refresh, editing a file cannot reload the page mid-journey.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    await page.goto("/");
+    await runJourney(drivePreview(page));
+    expect(uncaught).toEqual([]);
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the braces.
+  site: async ({}, runJourney) => {
+    const site = await startSite();
+    await runJourney(site);
+    site.stop();
+  },
+});
+
+export { expect };
