@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Database } from "@/db/database";
 import { bury, findItem } from "@/db/items";
@@ -45,4 +45,14 @@ export function formerIdsOf(db: Database, id: string): string[] {
     .orderBy(tombstones.id)
     .all()
     .map((row) => row.id);
+}
+
+/** Those of the ids, present or former, whose items are gone for good. */
+export function purgedAmong(db: Database, ids: Iterable<string>): Set<string> {
+  const rows = db.all<{ id: string }>(sql`
+    select gone.id from json_each(${JSON.stringify([...ids])}) asked
+    cross join tombstones gone on gone.id = asked.value
+    where not exists (select 1 from items where items.id = gone.merged_into)
+  `);
+  return new Set(rows.map((row) => row.id));
 }

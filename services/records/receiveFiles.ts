@@ -11,14 +11,14 @@ type WriteFile = (path: string) => Promise<boolean>;
 /** A snapshot holds its page's styles too, so it may be larger than the page was. */
 const SNAPSHOT_BYTES = 3 * limits.pageBytes;
 
-const folderOf = (path: string) => path.slice(0, path.lastIndexOf("/"));
+export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf("/"));
 
 function findMissing({ db }: Library, paths: readonly string[]) {
   return findFiles(db, paths).filter((file) => !file.isOnDevice);
 }
 
 /** A page from outside is sealed again, so that it can run nothing and call nobody. */
-async function makeSafe(files: Files, path: string): Promise<boolean> {
+export async function makeSafe(files: Files, path: string): Promise<boolean> {
   if (!path.endsWith(".html")) return true;
   if (((await files.size(path)) ?? 0) > SNAPSHOT_BYTES) return false;
   const { resealSnapshot } = await import("@/services/snapshot/resealSnapshot");

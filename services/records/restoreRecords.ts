@@ -17,7 +17,8 @@ function deletionsOf(db: Database, record: LibraryRecord): number[] {
   });
 }
 
-function restoreRecord(tx: Database, record: LibraryRecord, now: number): Applied | null {
+/** Null when the record is refused. */
+export function restoreRecord(tx: Database, record: LibraryRecord, now: number): Applied | null {
   const timing = { now, fetchAt: now };
   const isLive = record.type !== "tombstone" && record.deletion.deletedAt === null;
   const deletions = isLive ? deletionsOf(tx, record) : [];

@@ -8,6 +8,7 @@ import {
   unsentPaths,
 } from "@/db/sync/files";
 import { findFiles } from "@/db/sync/recordParts";
+import { purgedAmong } from "@/db/sync/tombstones";
 import { receiveFiles } from "@/services/records/receiveFiles";
 import { hasRoom } from "@/services/storage/space";
 
@@ -51,6 +52,18 @@ export function removeReleasedMedia(pass: Pass): Promise<void> {
       forgetReleased(pass.library.db, path);
     }
   });
+}
+
+/** Removes files of purged items that turned up afterwards, such as a provider's duplicates. */
+export async function removeStrayMedia(pass: Pass, inStore: ReadonlySet<string>): Promise<void> {
+  const { db } = pass.library;
+  const itemIdOf = (path: string) => path.split("/")[1] ?? "";
+  const purged = purgedAmong(db, new Set([...inStore].map(itemIdOf)));
+  for (const path of inStore) {
+    if (!purged.has(itemIdOf(path)) || findFiles(db, [path]).length > 0) continue;
+    await pass.breathe();
+    await pass.store.delete(path);
+  }
 }
 
 /** Marks as unsent the files that the store was thought to hold and does not. */

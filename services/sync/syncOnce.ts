@@ -4,7 +4,13 @@ import { createPacer } from "@/lib/pacer";
 import type { Library } from "@/services/library/library";
 
 import { sendAndCompact } from "./compact";
-import { noteLostMedia, receiveMedia, removeReleasedMedia, sendMedia } from "./media";
+import {
+  noteLostMedia,
+  receiveMedia,
+  removeReleasedMedia,
+  removeStrayMedia,
+  sendMedia,
+} from "./media";
 import type { Pass } from "./pass";
 import { receiveRecords } from "./receiveRecords";
 import type { SyncStore } from "./SyncStore";
@@ -52,6 +58,7 @@ export async function syncOnce(parts: SyncParts, depth: Depth): Promise<SyncOutc
   let outstanding = 0;
   if (syncMedia && (depth === "full" || receptions.includes("merged") || listing.gone.length > 0)) {
     const inStore = await listing.mediaIds();
+    await removeStrayMedia(pass, inStore);
     await noteLostMedia(pass, inStore);
     outstanding = await receiveMedia(pass, inStore);
   }

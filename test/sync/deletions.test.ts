@@ -90,3 +90,14 @@ test("saving a link again beats an earlier deletion that had not arrived", async
 
   expect(phone.homeItems()).toEqual([id]);
 });
+
+test("a purged item's photo that turns up in the cloud later is removed", async () => {
+  const { phone, id, cloud, syncBoth } = await withSharedPhoto();
+  await purgeItems(phone, [id]);
+  await syncBoth();
+
+  cloud.media.set(`items/${id}/photo.jpg`, new Uint8Array(7));
+  await phone.sync();
+
+  expect(cloud.media.size).toBe(0);
+});
