@@ -22,6 +22,7 @@ const departures: Record<ReaderTheme, Partial<Palette>> = {
     accent: "#8F4511",
     accentFill: "#8F4511",
     accentTint: "#8F45111A",
+    success: "#065F46",
     warningTint: "#F3E3BF",
   },
 };

@@ -1,0 +1,12 @@
+import { useDispatch } from "react-redux";
+
+import type { ReaderPrefs } from "@/lib/readerPrefs";
+import { readerPrefsChanged } from "@/store/readerSlice";
+
+import { useAppSelector } from "./useAppSelector";
+
+export function useReaderPrefs(): [ReaderPrefs, (change: Partial<ReaderPrefs>) => void] {
+  const dispatch = useDispatch();
+  const prefs = useAppSelector((state) => state.reader);
+  return [prefs, (change) => dispatch(readerPrefsChanged(change))];
+}
