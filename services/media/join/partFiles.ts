@@ -2,7 +2,7 @@ import { CustomSource } from "mediabunny";
 import pLimit from "p-limit";
 
 import { limits, MB } from "@/lib/limits";
-import { yieldToScreen } from "@/lib/yieldToScreen";
+import { createPacer } from "@/lib/pacer";
 import { download, type DownloadParts } from "@/services/media/download";
 
 import { joinFailures } from "./failures";
@@ -22,6 +22,7 @@ export function createPartFiles(tools: DownloadParts, folder: string): PartFiles
   const { files } = tools;
   const parts = new Map<string, Promise<Part>>();
   const inTurn = pLimit(1);
+  const pace = createPacer();
   let totalSize = 0;
 
   async function fetchPart(url: string, path: string): Promise<Part> {
@@ -33,7 +34,7 @@ export function createPartFiles(tools: DownloadParts, folder: string): PartFiles
 
   /** All the joining is driven by reads, so this is where it makes way for the screen. */
   async function read(path: string, start: number, end: number): Promise<Uint8Array> {
-    await yieldToScreen();
+    await pace();
     const file = await files.open(path, "read");
     return file.readAt(start, end - start).finally(() => file.close());
   }
