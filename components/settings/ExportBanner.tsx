@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import type { ExportOutcome } from "@/hooks/useExport";
+import { formatBytes, pluralize } from "@/lib/format";
+import { limits } from "@/lib/limits";
+
+export function ExportBanner({ outcome }: { outcome: ExportOutcome }): ReactNode {
+  if (outcome === "tooLargeToShare") {
+    const message = `Save it to a folder, as numbered ZIPs of up to ${formatBytes(limits.exportPart.bytes)}.`;
+    return <Banner icon="albums" tone="accent" title="Too large for one ZIP" message={message} />;
+  }
+
+  const { items, itemsLackingFiles, place } = outcome;
+  return (
+    <>
+      <Banner
+        icon="checkmark-circle"
+        tone="success"
+        title={`${pluralize(items, "item")} ${place ? "exported" : "packed"}`}
+        message={place ? `Saved in ${place}` : "The ZIP is kept only where you sent or saved it."}
+      />
+      {itemsLackingFiles > 0 && (
+        <Banner
+          icon="warning"
+          tone="warning"
+          title={`Media is missing from ${pluralize(itemsLackingFiles, "item")}`}
+          message="It isn't on this device. The text is in the export."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { kindLooks, shortName, sourceName } from "@/components/item/itemLook";
+import { Icon } from "@/components/ui/Icon";
+import { Picture } from "@/components/ui/Picture";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useItem } from "@/hooks/useItem";
+import { useOpenItem } from "@/hooks/useOpenItem";
+import { useRemoveMedia } from "@/hooks/useRemoveMedia";
+import { formatBytes } from "@/lib/format";
+
+export function LargeSave({ id }: { id: string }): ReactNode {
+  const item = useItem(id);
+  const openItem = useOpenItem();
+  const removeMedia = useRemoveMedia();
+  if (!item) return null;
+
+  const name = shortName(item);
+  const hasRemovableMedia = item.kind !== "ownPost" && item.mediaMode === "full";
+  return (
+    <View className="flex-row items-center gap-2 pr-4">
+      <Touchable
+        label={name}
+        className="flex-1 flex-row items-center gap-4 py-3 pl-5"
+        onPress={() => openItem(item)}
+      >
+        <Picture
+          source={item.contentWarning ? null : item.thumbnailPath}
+          fallback={<Icon name={kindLooks[item.kind].icon} tone="accent" />}
+          className="h-12 w-12 rounded-2xl bg-accentTint"
+        />
+        <View className="flex-1">
+          <Text variant="smallBold" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="hint" tone="muted" numberOfLines={1}>
+            {formatBytes(item.bytes)} · {sourceName(item)}
+          </Text>
+        </View>
+      </Touchable>
+      {hasRemovableMedia && (
+        <Touchable
+          label={`Remove media from ${name}`}
+          className="min-h-11 justify-center rounded-2xl bg-accentTint px-3"
+          onPress={() => removeMedia(id)}
+        >
+          <Text variant="count" tone="accent" className="text-center">
+            {"Remove\nmedia"}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { type ImportProgress, listImports } from "@/db/imports";
+
+import { useLibraryRead } from "./useLibraryRead";
+
+export function useImports(): ImportProgress[] {
+  return useLibraryRead(["list", "imports"], listImports);
+}

@@ -1,0 +1,10 @@
+import { largestItemIds, type StorageShare, storageShares } from "@/db/storageUse";
+
+import { useLibraryRead } from "./useLibraryRead";
+
+export function useStorageUse(): { shares: StorageShare[]; largestIds: string[] } {
+  return useLibraryRead(["list", "storage"], (db, access) => ({
+    shares: storageShares(db, access),
+    largestIds: largestItemIds(db, access),
+  }));
+}
