@@ -1,8 +1,9 @@
-import { and, count, desc, eq, isNull, ne, sum } from "drizzle-orm";
+import { and, count, desc, eq, isNull, ne, sql, sum } from "drizzle-orm";
 
 import type { Database } from "./database";
 import type { ItemRow } from "./items";
 import { fetchJobs, importBatches, imports, items } from "./schema";
+import { type Access, isVisible } from "./visibility";
 
 export type Import = typeof imports.$inferSelect;
 export type ImportBatch = typeof importBatches.$inferSelect;
@@ -13,6 +14,22 @@ export interface ImportProgress extends Import {
   done: number;
   /** Links whose site did not answer. They are tried again when the app next comes online. */
   unreachable: number;
+}
+
+/**
+ * Does what `findDuplicate` does for many canonical URLs in one query. Gives those that the library
+ * has, each with whether the user can see its item.
+ */
+export function findKnownUrls(db: Database, access: Access, urls: string[]): Map<string, boolean> {
+  const rows = db.all<{ url: string; isShown: number }>(sql`
+    select link.value as url, items.deleted_at is null and ${isVisible(access)} as isShown
+    from json_each(${JSON.stringify(urls)}) link
+    cross join items on items.id = coalesce(
+      (select id from items where canonical_url = link.value),
+      (select item_id from former_urls where url = link.value)
+    )
+  `);
+  return new Map(rows.map(({ url, isShown }) => [url, Boolean(isShown)]));
 }
 
 export function insertImport(tx: Database, started: Import, batches: NewBatch[]): void {

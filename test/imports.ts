@@ -1,5 +1,6 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { pathToFileURL } from "node:url";
 
 import JSZip from "jszip";
 
@@ -8,8 +9,11 @@ import { type ImportPlan, planImport } from "@/services/import/planImport";
 import { readList } from "@/services/import/readList";
 import { startImport } from "@/services/import/startImport";
 import type { Library } from "@/services/library/library";
+import type { PickedFile } from "@/services/seams";
 
 import { createFakeFetcher } from "./fakes/Fetcher";
+import { unwatched } from "./task";
+import { temporaryFolder } from "./temporaryFolder";
 
 type Content = string | Uint8Array;
 
@@ -32,7 +36,8 @@ export function zipOf(files: Record<string, Content>): Promise<Uint8Array> {
   return zip.generateAsync({ type: "uint8array", compression: "DEFLATE" });
 }
 
-export const listIn = (content: Content) => readList(new Uint8Array(Buffer.from(content)));
+export const listIn = (content: Content) =>
+  readList(new Uint8Array(Buffer.from(content)), unwatched);
 
 /** A file's result, in the form of `expected.json`. */
 export async function linksIn(content: Content) {
@@ -45,12 +50,22 @@ export async function planOf(
   content: Content,
   access: Access = "locked",
 ): Promise<ImportPlan> {
-  return planImport({ db, access, guess: createFakeFetcher().guess }, await listIn(content));
+  return planImport(
+    { db, access, guess: createFakeFetcher().guess },
+    await listIn(content),
+    unwatched,
+  );
 }
 
 /** Imports a file, with every folder as a feed. */
 export async function importInto(library: Library, content: Content): Promise<void> {
   const plan = await planOf(library, content);
-  const folders = plan.folders.map((folder) => folder.name);
-  await startImport(library, plan, { folders, mediaMode: "full" });
+  await startImport(library, plan, { folders: plan.folders, mediaMode: "full" });
+}
+
+/** A file as the system's picker hands it over. */
+export function pickedList(content: Content): PickedFile {
+  const path = join(temporaryFolder(), "links.txt");
+  writeFileSync(path, content);
+  return { uri: pathToFileURL(path).href, name: "links.txt", bytes: content.length };
 }

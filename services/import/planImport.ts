@@ -1,17 +1,21 @@
 import type { Database } from "@/db/database";
-import { findDuplicate } from "@/db/duplicates";
-import type { Import } from "@/db/imports";
-import { canShow } from "@/db/shownItems";
+import { findKnownUrls, type Import } from "@/db/imports";
 import type { Access } from "@/db/visibility";
 import type { Entry } from "@/lib/importedLink";
 import { limits } from "@/lib/limits";
 import { createPacer } from "@/lib/pacer";
+import { countTowards, type Task } from "@/lib/task";
 import type { Fetcher, LinkGuess } from "@/services/capture/capture";
 
 import type { LinkList } from "./readList";
 
-export interface PlannedLink extends Entry, LinkGuess {
+const LOOKED_UP_AT_ONCE = 500;
+
+interface FoundLink extends Entry, LinkGuess {
   folders: string[];
+}
+
+export interface PlannedLink extends FoundLink {
   /** An `unseen` link is in the library, but locked away or in Recently deleted. */
   standing: "new" | "unseen" | "saved";
 }
@@ -24,7 +28,7 @@ export interface ImportPlan {
   counts: ImportCounts;
   unclearDates: number;
   /** The fullest first. */
-  folders: { name: string; links: number }[];
+  folders: string[];
   taken: PlannedLink[];
 }
 
@@ -33,40 +37,56 @@ interface Planner extends Pick<Fetcher, "guess"> {
   access: Access;
 }
 
-function standingOf({ db, access }: Planner, canonicalUrl: string): PlannedLink["standing"] {
-  const item = findDuplicate(db, canonicalUrl);
-  if (!item) return "new";
-  return item.deletedAt === null && canShow(db, access, item.id) ? "saved" : "unseen";
-}
-
 /** A link that the file repeats is taken once, with the folders of every mention. */
-async function distinctLinks(planner: Planner, entries: Entry[]): Promise<PlannedLink[]> {
-  const links = new Map<string, PlannedLink>();
+async function distinctLinks(
+  { guess }: Planner,
+  entries: Entry[],
+  task: Task,
+): Promise<FoundLink[]> {
+  const links = new Map<string, FoundLink>();
+  const advance = countTowards(task, entries.length);
   const rest = createPacer();
   for (const entry of entries) {
-    const guess = planner.guess(entry.url);
-    const link = links.get(guess.canonicalUrl) ?? {
-      ...entry,
-      ...guess,
-      standing: standingOf(planner, guess.canonicalUrl),
-    };
-    const folders = new Set([...(link.folders ?? []), ...(entry.folders ?? [])]);
-    links.set(guess.canonicalUrl, { ...link, folders: [...folders] });
+    const guessed = guess(entry.url);
+    const first = links.get(guessed.canonicalUrl) ?? { ...entry, ...guessed };
+    const folders = new Set([...(first.folders ?? []), ...(entry.folders ?? [])]);
+    links.set(guessed.canonicalUrl, { ...first, folders: [...folders] });
+    advance(1);
     await rest();
   }
   return [...links.values()];
 }
 
-function countFolders(links: PlannedLink[]): ImportPlan["folders"] {
+async function withStandings({ db, access }: Planner, links: FoundLink[]): Promise<PlannedLink[]> {
+  const planned: PlannedLink[] = [];
+  const rest = createPacer();
+  while (planned.length < links.length) {
+    const some = links.slice(planned.length, planned.length + LOOKED_UP_AT_ONCE);
+    const urls = some.map((link) => link.canonicalUrl);
+    const known = findKnownUrls(db, access, urls);
+    for (const link of some) {
+      const ifKnown = known.get(link.canonicalUrl) ? "saved" : "unseen";
+      planned.push({ ...link, standing: known.has(link.canonicalUrl) ? ifKnown : "new" });
+    }
+    await rest();
+  }
+  return planned;
+}
+
+function fullestFolders(links: PlannedLink[]): string[] {
   const counts = new Map<string, number>();
   for (const name of links.flatMap((link) => link.folders)) {
     counts.set(name, (counts.get(name) ?? 0) + 1);
   }
-  return Array.from(counts, ([name, links]) => ({ name, links })).sort((a, b) => b.links - a.links);
+  return [...counts].sort(([, a], [, b]) => b - a).map(([name]) => name);
 }
 
-export async function planImport(planner: Planner, list: LinkList): Promise<ImportPlan> {
-  const links = await distinctLinks(planner, list.entries);
+export async function planImport(
+  planner: Planner,
+  list: LinkList,
+  task: Task,
+): Promise<ImportPlan> {
+  const links = await withStandings(planner, await distinctLinks(planner, list.entries, task));
   const seemingNew = links.filter((link) => link.standing !== "saved").length;
   // Unseen links use none of the allowance, or a second import might never get past them.
   const left = new Set(links.filter((link) => link.standing === "new").slice(limits.importLinks));
@@ -79,7 +99,7 @@ export async function planImport(planner: Planner, list: LinkList): Promise<Impo
       overLimit,
     },
     unclearDates: links.filter((link) => link.hasUnclearDate).length,
-    folders: countFolders(links),
+    folders: fullestFolders(links),
     taken: links.filter((link) => !left.has(link)),
   };
 }

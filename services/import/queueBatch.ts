@@ -1,7 +1,7 @@
 import { type Copy, insertCopy, replaceCopy } from "@/db/copies";
 import type { Database } from "@/db/database";
 import { findDuplicate } from "@/db/duplicates";
-import { type Import, nextBatch, removeBatch } from "@/db/imports";
+import { findKnownUrls, type Import, nextBatch, removeBatch } from "@/db/imports";
 import { type ItemRow, setDeleted, updateReading } from "@/db/items";
 import { putJob, updateJob } from "@/db/jobs";
 import { addMembership } from "@/db/memberships";
@@ -46,8 +46,12 @@ export function queueNextBatch(library: Library): void {
   if (!next) return;
 
   // The library may have changed since the plan was made, so duplicates are looked up afresh.
+  const urls = next.batch.links.map((link) => link.canonicalUrl);
+  const known = findKnownUrls(library.db, "unlocked", urls);
   const links = next.batch.links.map((link) => {
-    const existing = findDuplicate(library.db, link.canonicalUrl);
+    const existing = known.has(link.canonicalUrl)
+      ? findDuplicate(library.db, link.canonicalUrl)
+      : undefined;
     return { link, existing, itemId: existing?.id ?? library.newId() };
   });
   const itemIds = links.map(({ itemId }) => itemId);

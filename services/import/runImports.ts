@@ -5,8 +5,8 @@ import {
   removeImport,
   setImportState,
 } from "@/db/imports";
-import { bury } from "@/db/items";
 import { removeJob } from "@/db/jobs";
+import { purge } from "@/db/sync/tombstones";
 import { yieldToScreen } from "@/lib/yieldToScreen";
 import type { Library } from "@/services/library/library";
 
@@ -18,7 +18,7 @@ function removeSomeUnfetched(library: Library, importId: string): void {
   library.commit(ids, (tx, now) => {
     for (const { id, status } of queued) {
       // Sync may have brought a finished copy from another device.
-      if (status === "pending") bury(tx, { id, deletedAt: now });
+      if (status === "pending") purge(tx, id, now);
       else removeJob(tx, id);
     }
     if (queued.length < REMOVAL_BATCH) removeImport(tx, importId);

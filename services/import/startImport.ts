@@ -1,5 +1,6 @@
 import { insertImport, type NewBatch } from "@/db/imports";
 import type { MediaMode } from "@/lib/item";
+import { Refusal } from "@/lib/Refusal";
 import type { Library } from "@/services/library/library";
 import { hasRoom, STORAGE_FULL } from "@/services/storage/space";
 
@@ -8,7 +9,7 @@ import type { ImportPlan, PlannedLink } from "./planImport";
 import { continueImports } from "./runImports";
 
 // A batch is one transaction on the JS thread, so it must be short.
-const BATCH_LINKS = 20;
+const BATCH_LINKS = 10;
 const BATCH_HTML_LENGTH = 50_000;
 
 export interface ImportChoices {
@@ -46,7 +47,7 @@ export async function startImport(
   plan: ImportPlan,
   { folders, mediaMode }: ImportChoices,
 ): Promise<void> {
-  if (!(await hasRoom(library.files))) throw new Error(STORAGE_FULL);
+  if (!(await hasRoom(library.files))) throw new Refusal(STORAGE_FULL);
   library.commit([], (tx, now) => {
     const feeds = feedsForFolders(tx, folders, library.newId, now);
     insertImport(

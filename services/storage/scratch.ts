@@ -1,3 +1,4 @@
+import { Refusal } from "@/lib/Refusal";
 import type { Device } from "@/services/seams";
 
 import { SCRATCH_FOLDER } from "./itemFolders";
@@ -12,7 +13,7 @@ export async function inScratchFolder<Result>(
   try {
     return await work(folder);
   } catch (error) {
-    throw (await hasRoom(files)) ? error : new Error(STORAGE_FULL);
+    throw (await hasRoom(files)) ? error : new Refusal(STORAGE_FULL);
   } finally {
     await files.remove(folder);
   }

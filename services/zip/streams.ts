@@ -2,8 +2,9 @@ import type JSZip from "jszip";
 
 import { MB } from "@/lib/limits";
 import { yieldToScreen } from "@/lib/yieldToScreen";
+import type { Files } from "@/services/seams";
 
-export type ZipStream = JSZip.JSZipStreamHelper<Uint8Array>;
+type ZipStream = JSZip.JSZipStreamHelper<Uint8Array>;
 
 declare module "jszip" {
   // jszip documents this method, but its types leave it out.
@@ -14,7 +15,10 @@ declare module "jszip" {
 
 export const BLOCK_BYTES = MB;
 
-export function joinBytes(chunks: Uint8Array[]): Uint8Array {
+export const isZip = (bytes: Uint8Array): boolean =>
+  bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
+
+function joinBytes(chunks: Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
   let position = 0;
   for (const chunk of chunks) {
@@ -28,7 +32,7 @@ export function joinBytes(chunks: Uint8Array[]): Uint8Array {
  * Hands a stream to `take` in blocks, and stops if `take` throws. Left to itself, jszip would
  * freeze the screen: it schedules by `setImmediate`, which React Native runs without a break.
  */
-export function drain(
+function drain(
   stream: ZipStream,
   take: (block: Uint8Array) => void | Promise<void>,
 ): Promise<void> {
@@ -37,10 +41,10 @@ export function drain(
   let lastBlock = Promise.resolve();
 
   function handOver(): Promise<void> {
-    const block = joinBytes(chunks);
+    const held = chunks;
     [chunks, heldBytes] = [[], 0];
-    lastBlock = lastBlock.then(() => take(block));
-    return lastBlock;
+    // Chunks can still come after a pause, so each block waits for the one before.
+    return lastBlock.then(() => take(joinBytes(held)));
   }
 
   return new Promise((resolve, reject) => {
@@ -49,9 +53,8 @@ export function drain(
       heldBytes += chunk.length;
       if (heldBytes < BLOCK_BYTES) return;
       stream.pause();
-      handOver()
-        .then(yieldToScreen)
-        .then(() => stream.resume(), reject);
+      lastBlock = handOver().then(yieldToScreen);
+      lastBlock.then(() => stream.resume(), reject);
     });
     stream.on("end", () => handOver().then(resolve, reject));
     stream.on("error", reject);
@@ -72,4 +75,19 @@ export async function unpack(
     blocks.push(block);
   });
   return joinBytes(blocks);
+}
+
+/** Writes a stream to a file. `inspect` sees each block first, and may throw to stop it. */
+export async function drainToFile(
+  stream: ZipStream,
+  { files, path }: { files: Files; path: string },
+  inspect: (block: Uint8Array) => void,
+): Promise<void> {
+  const file = await files.open(path, "write");
+  let position = 0;
+  await drain(stream, async (block) => {
+    inspect(block);
+    await file.writeAt(position, block);
+    position += block.length;
+  }).finally(() => file.close());
 }

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
 import { findLinks, toLink } from "@/lib/links";
+import { Refusal } from "@/lib/Refusal";
 
 import { type Entries, fieldName, linkFieldAmong, toEntry } from "./entry";
 import { linesOf, readLines } from "./text";
@@ -68,7 +69,7 @@ export function* readTable(text: string, { delimiter, columns, leadingRows }: Ta
   const unclosed = errors.find((error) => error.code === "MissingQuotes");
   if (unclosed) {
     const row = (unclosed.row ?? 0) + 1;
-    throw new Error(`Row ${row} of this file opens a quotation mark that is never closed.`);
+    throw new Refusal(`Row ${row} of this file opens a quotation mark that is never closed.`);
   }
   for (const cells of data.slice(leadingRows)) {
     yield toEntry(new Map(columns.map((name, column) => [name, cells[column]])));

@@ -2,6 +2,7 @@ import { array, object, string } from "yup";
 
 import type { Entry } from "@/lib/importedLink";
 import { toLink } from "@/lib/links";
+import { Refusal } from "@/lib/Refusal";
 
 import { type Entries, type Fields, linkFieldAmong, toEntry, toFields } from "./entry";
 
@@ -62,7 +63,7 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Error("This JSON file is damaged or cut short. Try exporting it again.");
+    throw new Refusal("This JSON file is damaged or cut short. Try exporting it again.");
   }
 }
 

@@ -2,6 +2,7 @@ import JSZip from "jszip";
 
 import { limits, MB } from "@/lib/limits";
 import { createPacer } from "@/lib/pacer";
+import { Refusal } from "@/lib/Refusal";
 import { MANIFEST_PATH } from "@/services/export/format";
 import { decodeText } from "@/services/http/decodeText";
 import { unpack } from "@/services/zip/streams";
@@ -18,9 +19,6 @@ export interface Unzipped {
   articles: Map<string, string>;
 }
 
-export const isZip = (bytes: Uint8Array): boolean =>
-  bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
-
 const depthOf = (file: JSZip.JSZipObject) => file.name.split("/").length;
 
 /** An export's lists lie at its top. Below are articles and highlights, which hold other links. */
@@ -33,13 +31,13 @@ function listsAmong(files: JSZip.JSZipObject[]): JSZip.JSZipObject[] {
 }
 
 export async function unzip(bytes: Uint8Array): Promise<Unzipped> {
-  const damaged = new Error("This ZIP file is damaged, or needs a password.");
-  const tooLarge = new Error(
+  const damaged = new Refusal("This ZIP file is damaged, or needs a password.");
+  const tooLarge = new Refusal(
     `This ZIP holds more than ${limits.importUnpackedBytes / MB} MB of text. Unpack it, and import its lists one at a time.`,
   );
   const zip = await JSZip.loadAsync(bytes).catch(() => Promise.reject(damaged));
   if (zip.file(MANIFEST_PATH)) {
-    throw new Error(
+    throw new Refusal(
       "This is a Tuckaway export. Use Restore, which also brings back media and locks.",
     );
   }
