@@ -24,6 +24,9 @@ export function ancestorsOf(node: AnyNode): Element[] {
   return ancestors;
 }
 
+/** The element itself, and then those around it. */
+export const pathOf = (element: Element): Element[] => [element, ...ancestorsOf(element)];
+
 export function isInside(node: AnyNode, name: string): boolean {
   return ancestorsOf(node).some((ancestor) => ancestor.name === name);
 }

@@ -6,6 +6,7 @@ import { isLabelled } from "./labels";
 
 const BYLINE = /byline|author|writtenby/i;
 const OTHER_WRITERS = names("comment comments popular recommended related trending");
+const MAX_CANDIDATES = 10;
 const MAX_BYLINE_LENGTH = 100;
 
 function isByline({ attribs }: Element): boolean {
@@ -15,7 +16,7 @@ function isByline({ attribs }: Element): boolean {
 
 /** The first short text that the page marks as its writer's. It may stand outside the article. */
 export function findByline(elements: Element[]): string | undefined {
-  for (const byline of elements.filter(isByline)) {
+  for (const byline of elements.filter(isByline).slice(0, MAX_CANDIDATES)) {
     const [name = byline] = elementsIn(
       byline,
       ({ attribs }) => attribs.itemprop === "name" || attribs.rel === "author",

@@ -1,24 +1,22 @@
 import { isTag, isText, Text, type ChildNode, type Element } from "domhandler";
 
-import { createElement, elementsNamed, holds, names } from "@/services/html/nodes";
+import { createElement, elementsNamed, holds, names, pathOf } from "@/services/html/nodes";
 
 import { copyCode } from "./code";
 import { EMBEDS, linkToEmbed } from "./embeds";
 import { isNote, isUnseen } from "./furniture";
 import { keptPartsTest } from "./keptParts";
-import { pathOf, type ArticlePlace } from "./locateArticle";
+import type { ArticlePlace } from "./locateArticle";
 import type { TextMeasures } from "./measureText";
-import { copyPicture, isPicture } from "./pictures";
-
-/** Nothing inside these is furniture: a quote's footer names who said it. */
-const KEPT_WHOLE = names("blockquote code figcaption math");
-/** Readability or the sanitiser would drop these, though by now they hold the article. */
-const MADE_PLAIN = names("aside body center footer form head html nav");
+import { copyPicture, isPicture, PICTURE } from "./pictures";
 
 /** Those that the Reader shows, and those by which later steps tell what an element is. */
 const ATTRIBUTES = names("class colspan dir display href id lang rowspan start summary type");
-
-const PICTURE = names("img");
+const KEPT_WHOLE = names("blockquote code figcaption math");
+const LAYOUT_PARTS = names("br h1 p table");
+/** Readability or the sanitiser would drop these, though by now they hold the article. */
+const MADE_PLAIN = names("aside body center footer form head html nav");
+const DIVIDERS = names("div section span");
 
 interface Survey {
   place: ArticlePlace;
@@ -29,30 +27,44 @@ interface Survey {
 /** A copy of these nodes without furniture, and with a split article made whole. */
 export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Survey): Element {
   const isKept = keptPartsTest(place, measures);
-  const dividers = dividersOf(place);
+  const aroundText = new Set(place.text && pathOf(place.text));
+  const aroundBlocks = new Set(place.blocks.flatMap(pathOf));
 
-  function copy(node: ChildNode, isInKeptWhole: boolean): ChildNode | ChildNode[] {
+  function copy(node: ChildNode, isInWhole: boolean): ChildNode | ChildNode[] {
     if (isText(node)) return new Text(node.data);
-    if (!isTag(node) || isUnseen(node) || !(isInKeptWhole || isKept(node))) return [];
+    if (!isTag(node) || isUnseen(node) || !(isInWhole || isKept(node))) return [];
 
-    const { name } = node;
     if (isPicture(node)) return copyPicture(node, baseUrl) ?? [];
-    if (EMBEDS.has(name)) return linkToEmbed(node, baseUrl) ?? [];
-    if (name === "pre") return copyCode(node);
-    if (name === "noscript" || name === "button") {
-      return elementsNamed(node, "img").flatMap((image) => copy(image, isInKeptWhole));
+    if (EMBEDS.has(node.name)) return linkToEmbed(node, baseUrl) ?? [];
+    if (node.name === "pre") return copyCode(node);
+    if (node.name === "noscript" || node.name === "button") {
+      return elementsNamed(node, "img").flatMap((image) => copy(image, isInWhole));
     }
 
-    const keepsWhole = isInKeptWhole || KEPT_WHOLE.has(name);
-    const children = node.children.flatMap((child) => copy(child, keepsWhole));
-    // A figure may name its picture itself, and leave the `<img>` to a script.
-    if (name === "figure" && !children.some((child) => holds(child, PICTURE))) {
-      const picture = copyPicture(node, baseUrl);
-      if (picture) children.unshift(picture);
+    const isWhole = isInWhole || isKeptWhole(node);
+    return rebuild(
+      node,
+      node.children.flatMap((child) => copy(child, isWhole)),
+    );
+  }
+
+  function rebuild(original: Element, children: ChildNode[]): ChildNode | ChildNode[] {
+    const { name } = original;
+    if (aroundText.has(original) && place.isCertain) {
+      // Their own names, such as "sidebar-layout", could only mislead Readability.
+      return createElement("div", original === place.text ? { class: "article" } : {}, children);
     }
-    if (dividers.has(node)) return withLinesApart(children);
-    if (isNote(node)) return createElement("blockquote", copyAttributes(node), children);
-    return createElement(MADE_PLAIN.has(name) ? "div" : name, copyAttributes(node), children);
+    const holdsOnlyAPart = aroundBlocks.has(original) && !aroundText.has(original);
+    if (holdsOnlyAPart && DIVIDERS.has(name)) return withoutDivider(original, children);
+
+    // A figure may name its picture itself, and leave the `<img>` to a script.
+    const lacksPicture = name === "figure" && !children.some((child) => holds(child, PICTURE));
+    const picture = lacksPicture ? copyPicture(original, baseUrl) : null;
+    return createElement(
+      nameOfCopy(original),
+      copyAttributes(original),
+      picture ? [picture, ...children] : children,
+    );
   }
 
   return createElement(
@@ -62,7 +74,19 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
   );
 }
 
+/** Nothing in these is furniture: a quote's footer names who said it, and a table may list dates. */
+function isKeptWhole({ name, children }: Element): boolean {
+  if (name === "table") return !children.some((child) => holds(child, LAYOUT_PARTS));
+  return KEPT_WHOLE.has(name);
+}
+
+function nameOfCopy(original: Element): string {
+  if (isNote(original)) return "blockquote";
+  return MADE_PLAIN.has(original.name) ? "div" : original.name;
+}
+
 function copyAttributes({ name: tag, attribs }: Element): Record<string, string> {
+  if (tag === "html" || tag === "body") return {};
   const copies: Record<string, string> = tag === "a" && attribs.name ? { id: attribs.name } : {};
   for (const [name, value] of Object.entries(attribs)) {
     if (value && ATTRIBUTES.has(name)) copies[name] = value;
@@ -70,13 +94,12 @@ function copyAttributes({ name: tag, attribs }: Element): Record<string, string>
   return copies;
 }
 
-/** The wrappers that hold only a part of the article. Readability would keep just one such part. */
-function dividersOf({ blocks, text }: ArticlePlace): Set<Element> {
-  const aroundAll = new Set(text && pathOf(text));
-  return new Set(blocks.flatMap(pathOf).filter((element) => !aroundAll.has(element)));
-}
-
-/** An empty paragraph keeps the bare text of two joined blocks from running together. */
-function withLinesApart(children: ChildNode[]): ChildNode[] {
+/**
+ * Readability would keep just one part of a divided article. The first child takes over the
+ * divider's id, and an empty paragraph keeps bare texts apart.
+ */
+function withoutDivider({ attribs: { id } }: Element, children: ChildNode[]): ChildNode[] {
+  const first = children.find(isTag);
+  if (id && first) first.attribs.id ??= id;
   return [...children, createElement("p", {})];
 }

@@ -13,6 +13,7 @@ import {
 } from "@/services/html/nodes";
 
 import { isLabelled } from "./labels";
+import { PICTURE } from "./pictures";
 
 const CAPTION_LABELS = names(
   "caption captions credit credits cutline legenda legende thumbcaption",
@@ -21,12 +22,13 @@ const PICTURE_LABELS = names(
   "carousel figure foto gallery image img photo picture slide slider slideshow thumb",
 );
 
-const PICTURE = names("img");
 const EXHIBITS = names("blockquote figcaption figure img pre table");
 const NEVER_IN_A_CAPTION = names("blockquote h1 h2 h3 pre table");
+const LISTINGS = names("pre table");
 const WRAPPERS = names("div picture section span");
 const BOXES = names("div dl figure p picture section span ul");
 
+const MAX_TITLE_LENGTH = 100;
 const MAX_CAPTION_LENGTH = 800;
 const MAX_UNMARKED_CAPTION_LENGTH = 300;
 
@@ -40,11 +42,19 @@ export function tidyFigures(root: Element): void {
     if (!holds(element, EXHIBITS)) return isCaption(element) ? captionFrom(element) : element;
     if (isCaptionedPicture(element)) return toFigure(element);
 
-    const parts = element.children.filter((child) => !isBlank(child));
-    const isMereWrapper =
-      WRAPPERS.has(element.name) && parts.every((part) => isNamed(part, EXHIBITS));
-    return isMereWrapper ? parts : element;
+    return isMereWrapper(element) ? element.children : element;
   });
+}
+
+/** Code and tables often come with a line that names them. */
+function isMereWrapper({ name, children }: Element): boolean {
+  if (!WRAPPERS.has(name)) return false;
+  const others = children.filter((child) => !isNamed(child, EXHIBITS));
+  if (others.every(isBlank)) return true;
+  return (
+    children.some((child) => isNamed(child, LISTINGS)) &&
+    others.map(textOf).join("").length <= MAX_TITLE_LENGTH
+  );
 }
 
 function fitsCaption(element: Element, maxLength: number): boolean {

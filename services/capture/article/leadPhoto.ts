@@ -8,6 +8,7 @@ import {
   collapseSpaces,
   createElement,
   elementsNamed,
+  pathOf,
   setChildren,
   textOf,
 } from "@/services/html/nodes";
@@ -15,7 +16,6 @@ import type { ParsedPage } from "@/services/html/parsePage";
 import { realImageSource } from "@/services/html/realImageSource";
 
 import { isFurniture, isUnseen, showsWriter } from "./furniture";
-import { pathOf } from "./locateArticle";
 import { describePicture } from "./pictures";
 import { seemsSamePhoto } from "./samePhoto";
 

@@ -1,6 +1,7 @@
 import { isTag, type Element } from "domhandler";
 
 import { siteOf } from "@/lib/links";
+import { paywall } from "@/services/capture/page/notices";
 import { elementsIn, elementsNamed, HEADINGS, names, textOf } from "@/services/html/nodes";
 
 import { weighText } from "./measureText";
@@ -51,10 +52,10 @@ export function isDateline({ element, text }: Line): boolean {
   return /\d:\d\d/.test(text) && !/(?<!\.m)[.。]$/.test(text);
 }
 
-/** A copyright notice, or a note of where to follow the writer. */
+/** A copyright notice, a paywall's prompt, or a note of where to follow the writer. */
 export function isSignOff({ element, text }: Line): boolean {
   if (text.length > MAX_SIGN_OFF_LENGTH) return false;
-  if (COPYRIGHT.test(text)) return true;
+  if (COPYRIGHT.test(text) || paywall.wording.test(text)) return true;
   const links = elementsNamed(element, "a").map(hrefOf);
   if (PLEA.test(text)) return links.length > 0 || text.includes("@");
   const contacts = links.filter((href) => href.startsWith("mailto:") || PROFILE_LINK.test(href));

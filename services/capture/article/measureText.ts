@@ -7,6 +7,7 @@ import { isUnseen } from "./furniture";
 /** Lengths of the visible text in an element. */
 export interface TextSize {
   all: number;
+  linked: number;
   /** What is not a link, and is in no block further down. */
   own: number;
   /** What reads as paragraphs rather than as labels, headings or links. */
@@ -24,7 +25,7 @@ export interface TextMeasures {
 }
 
 const MIN_SENTENCE_LENGTH = 50;
-const NO_TEXT: TextSize = { all: 0, own: 0, prose: 0 };
+const NO_TEXT: TextSize = { all: 0, linked: 0, own: 0, prose: 0 };
 
 /** A Chinese, Japanese or Korean character says about as much as three letters do. */
 export function weighText(text: string): number {
@@ -38,7 +39,7 @@ export function measureText(root: ParentNode): TextMeasures {
   const paragraphs: Paragraph[] = [];
 
   function measureChildren({ children }: ParentNode): TextSize {
-    const size = { all: 0, own: 0, prose: 0 };
+    const size = { all: 0, linked: 0, own: 0, prose: 0 };
     for (const child of children) {
       if (isText(child)) {
         const length = weighText(child.data);
@@ -47,6 +48,7 @@ export function measureText(root: ParentNode): TextMeasures {
       } else if (isTag(child) && !isUnseen(child) && child.name !== "noscript") {
         const inner = measure(child);
         size.all += inner.all;
+        size.linked += child.attribs.href ? inner.all : inner.linked;
         size.prose += inner.prose;
         if (!BLOCKS.has(child.name) && !child.attribs.href) size.own += inner.own;
       }

@@ -5,6 +5,7 @@ import {
   createElement,
   elementsNamed,
   isBlank,
+  names,
   rewrite,
 } from "@/services/html/nodes";
 import { realImageSource } from "@/services/html/realImageSource";
@@ -17,6 +18,8 @@ export interface ArticlePicture {
   width?: number;
   height?: number;
 }
+
+export const PICTURE = names("img");
 
 const MAX_TRACKER_SIZE = 3;
 const ADVERT = /\/adserver\/|doubleclick\.net\//;

@@ -4,11 +4,15 @@ import { parseHTML } from "linkedom";
 
 import { BLOCKS, createElement, holds, isBlank, isNamed, names } from "@/services/html/nodes";
 
+import { PICTURE } from "./pictures";
+
 /** On other elements, such as a heading or a figure, a name like "header" or "media" misleads. */
 const JUDGED_BY_NAME = names("article div header main ol section ul");
 const LINES = names("dd dt figcaption h1 h2 h3 h4 h5 h6 li p td th");
 const ALWAYS_WHOLE = names("figure img math pre");
-const PICTURE = names("img");
+const BREAK = names("br");
+/** With more line breaks, a paragraph or a cell may be a whole article, and must be scored as one. */
+const MAX_BREAKS = 8;
 const ORIGINAL = "data-original";
 
 /**
@@ -26,13 +30,14 @@ export function runReadability(region: Element, minLength: number): Element {
     if (isText(node) && !isIndentation(node)) parent.append(node.data);
     if (!isTag(node) || (node.name === "div" && isBlank(node))) return;
 
-    const element = addElement(parent, node.name);
+    const isWhole = isTakenWhole(node);
+    const element = addElement(parent, isWhole && node.name === "div" ? "p" : node.name);
     element.setAttribute(ORIGINAL, `${originals.push(node) - 1}`);
     for (const name of judgedAttributes(node)) {
       const value = node.attribs[name];
       if (value) element.setAttribute(name, value);
     }
-    if (isTakenWhole(node)) summarise(node, element);
+    if (isWhole) summarise(node, element);
     else for (const child of node.children) addToOutline(element, child);
   }
 
@@ -71,10 +76,23 @@ function judgedAttributes({ name }: Element): string[] {
   return ["href", "src", "colspan", "summary"];
 }
 
-function isTakenWhole({ name, children }: Element): boolean {
-  return (
-    ALWAYS_WHOLE.has(name) || (LINES.has(name) && !children.some((child) => holds(child, BLOCKS)))
-  );
+function isTakenWhole(element: Element): boolean {
+  const { name, children } = element;
+  if (name === "div") return isMarkedLine(element);
+  if (!LINES.has(name)) return ALWAYS_WHOLE.has(name);
+  return !children.some((child) => holds(child, BLOCKS)) && countBreaks(element) <= MAX_BREAKS;
+}
+
+function countBreaks(node: ChildNode): number {
+  if (!isTag(node)) return 0;
+  return node.children.reduce((sum, child) => sum + countBreaks(child), node.name === "br" ? 1 : 0);
+}
+
+/** Readability would make a paragraph of it, and lose its direction or a footnote's numbered id. */
+function isMarkedLine({ attribs: { dir, id = "" }, children }: Element): boolean {
+  if (!dir && !/\d$/.test(id)) return false;
+  const lines = children.filter((child) => holds(child, BLOCKS) || holds(child, BREAK));
+  return lines.length <= 1 && lines.every((line) => isNamed(line, LINES));
 }
 
 function summarise(original: Element, summary: HTMLElement): void {
