@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-/** A phone on its side, where a caption would hide much of the picture. */
+/** A phone on its side. */
 export function useIsLow(): boolean {
   return useWindowDimensions().height < 480;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
 
 import type { Cursor } from "@/db/paging";
@@ -16,6 +17,7 @@ export function useSavedVideos(
 ): { videos: VideoRef[]; loadMore: () => void } {
   const { db } = useServices().library;
   const access = useAccess();
+  const isFocused = useIsFocused();
 
   function read(cursor: Cursor | null): Videos {
     if (start && !cursor) return openingVideos(db, access, feed, start);
@@ -29,6 +31,8 @@ export function useSavedVideos(
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: toVideos,
+    // Watch stays mounted behind the other tabs. It catches up when the user returns.
+    enabled: isFocused,
   });
   return {
     videos: data,

@@ -1,38 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
-import { createVideoPlayer, type VideoThumbnail } from "expo-video";
+import type { ImageSource } from "expo-image";
 import pLimit from "p-limit";
 
-import { limits } from "@/lib/limits";
+import { useServices } from "./useServices";
 
-import { whenLoaded } from "./playerCommands";
-
-const PATIENCE_MS = 5000;
-const size = { maxWidth: limits.thumbnailEdge, maxHeight: limits.thumbnailEdge };
-
-/** Each still borrows a player, and a phone has few decoders. */
-const oneAtATime = pLimit(1);
-
-async function drawStill(uri: string): Promise<VideoThumbnail | null> {
-  const player = createVideoPlayer(uri);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const tooSlow = new Promise<false>((resolve) => {
-    timer = setTimeout(() => resolve(false), PATIENCE_MS);
-  });
-  try {
-    if (!(await Promise.race([whenLoaded(player), tooSlow]))) return null;
-    const [still = null] = await player.generateThumbnailsAsync([0], size);
-    return still;
-  } finally {
-    clearTimeout(timer);
-    player.release();
-  }
-}
+/** Stills wait here, where one whose card has been scrolled past can still be skipped. */
+const inTurn = pLimit(1);
 
 /** The first frame of a local feed's video. It lives in memory, since such a feed writes nothing. */
-export function useVideoStill(uri: string): VideoThumbnail | null {
+export function useVideoStill(uri: string): ImageSource | null {
+  const { images } = useServices().device;
   const { data = null } = useQuery({
     queryKey: ["local still", uri],
-    queryFn: ({ signal }) => oneAtATime(() => (signal.aborted ? null : drawStill(uri))),
+    queryFn: ({ signal }) => inTurn(() => (signal.aborted ? null : images.firstFrame(uri))),
     throwOnError: false,
   });
   return data;

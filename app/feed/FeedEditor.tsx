@@ -100,8 +100,9 @@ export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
         />
       )}
 
+      {!isLocal && <KindsAndSort {...form} />}
       {(isLocal || !feed) && <SourceFields fields={fields} change={change} isNew={!feed} />}
-      {isLocal ? <LocalOrder {...form} /> : <KindsAndSort {...form} />}
+      {isLocal && <LocalOrder {...form} />}
 
       {!isHome && <PrivacyFields fields={fields} change={change} />}
 

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useIsWide } from "@/hooks/useIsWide";
+
 import { isViewable, type MediaOwner, MediaTile, type Slide } from "./MediaTile";
 import { SlideFrame } from "./SlideFrame";
 
@@ -12,7 +14,8 @@ interface Props extends MediaOwner {
 }
 
 /** One slide spans the column. Several are squares that snap sideways. */
-export function MediaStrip({ media, height, ...owner }: Props): ReactNode {
+export function MediaStrip({ media, height: phoneHeight, ...owner }: Props): ReactNode {
+  const height = useIsWide() ? phoneHeight * 1.5 : phoneHeight;
   const slides = media.filter(isViewable);
   const tiles = slides.map((slide, index) => (
     <View

@@ -25,7 +25,7 @@ export function LocalVideos({
   const videos = entries.filter(({ type }) => type === "video");
   if (videos.length === 0) {
     return (
-      <NoVideos title={frame.title}>
+      <NoVideos frame={frame}>
         <NoEntries feed={feed} state={state} wanted="MP4 or MOV" />
       </NoVideos>
     );
@@ -40,7 +40,7 @@ export function LocalVideos({
         <VideoPage
           {...page}
           clip={localClip(video.uri)}
-          posterPath={null}
+
           caption={<FileCaption entry={video} />}
         />
       )}

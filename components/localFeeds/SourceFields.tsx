@@ -41,7 +41,7 @@ export function SourceFields({ fields, change, isNew }: Props): ReactNode {
         </Banner>
       )}
       <Group
-        caption="Local feed"
+        caption={fields.localFolderName === null ? "Or make it a local feed" : "Change its source"}
         note="Your files are only read. They are never copied, synced or exported."
       >
         <Row

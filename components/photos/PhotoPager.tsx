@@ -29,7 +29,7 @@ export function PhotoPager({ photos, startUri }: { photos: Photo[]; startUri: st
       <CloseViewer />
       <IconButton
         tone="onFill"
-        icon={isZoomed ? "contract" : "expand"}
+        icon={isZoomed ? "remove-circle-outline" : "add-circle-outline"}
         label={isZoomed ? "Zoom out" : "Zoom in"}
         onPress={() => setZoomed(!isZoomed)}
       />

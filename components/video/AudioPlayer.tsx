@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { ShownItem } from "@/db/shownItems";
 import { useEpisodePlayer } from "@/hooks/useEpisodePlayer";
 import type { FilePlayer } from "@/hooks/useFilePlayer";
+import { useItemActions } from "@/hooks/useItemActions";
 
 import { CannotPlay } from "./CannotPlay";
 import { SeekBar } from "./SeekBar";
@@ -29,6 +30,8 @@ function SkipButton({ audio, seconds }: { audio: FilePlayer; seconds: number }) 
 /** The controls of an episode whose audio is kept. */
 export function AudioPlayer({ item, uri }: { item: ShownItem; uri: string }): ReactNode {
   const audio = useEpisodePlayer(item, uri);
+  const { toggleRead } = useItemActions(item);
+  const isPlayed = item.readAt !== null;
   if (audio.hasFailed) return <CannotPlay reason="unreadable" originalUrl={null} />;
   return (
     <View className="gap-1">
@@ -62,11 +65,13 @@ export function AudioPlayer({ item, uri }: { item: ShownItem; uri: string }): Re
         </Touchable>
         <SkipButton audio={audio} seconds={30} />
         <Touchable
-          label="Start over"
+          role="checkbox"
+          label="Played"
+          aria-checked={isPlayed}
           className="min-h-11 w-12 items-center justify-center rounded-2xl bg-accentTint"
-          onPress={() => audio.seekTo(0)}
+          onPress={toggleRead}
         >
-          <Icon name="refresh" size={18} tone="accent" />
+          <Icon name={isPlayed ? "checkmark-circle" : "checkmark-circle-outline"} tone="accent" />
         </Touchable>
       </View>
     </View>

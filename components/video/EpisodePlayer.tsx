@@ -8,7 +8,7 @@ import { useTurn } from "@/hooks/useTurn";
 
 import { AudioPlayer } from "./AudioPlayer";
 import { CannotPlay } from "./CannotPlay";
-import { clipOf, type OnlineClip } from "./clip";
+import { clipAt, type OnlineClip } from "./clip";
 import { OfficialPlayer } from "./OfficialPlayer";
 
 function OnlineEpisode({ clip }: { clip: OnlineClip }) {
@@ -25,8 +25,7 @@ function OnlineEpisode({ clip }: { clip: OnlineClip }) {
 export function EpisodePlayer({ item }: { item: ShownItem }): ReactNode {
   const uriOf = useFileUri();
   const recording = item.media.find(({ type }) => type === "audio" || type === "video");
-  const localPath = recording?.localPath ?? null;
-  const clip = clipOf(item, { localPath, embedHtml: item.embedHtml }, uriOf);
+  const clip = clipAt(item, recording?.localPath ?? null, uriOf);
 
   if (clip.plays === "file") return <AudioPlayer key={clip.uri} item={item} uri={clip.uri} />;
   if (clip.plays === "online") return <OnlineEpisode clip={clip} />;

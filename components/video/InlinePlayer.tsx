@@ -7,6 +7,7 @@ import { useOutOfSight } from "@/hooks/useOutOfSight";
 import type { Turn } from "@/hooks/useTurn";
 import { useVideoFile } from "@/hooks/useVideoFile";
 
+import { Backdrop } from "./Backdrop";
 import { CannotPlay } from "./CannotPlay";
 import type { FileClip, OnlineClip } from "./clip";
 import { Dark } from "./Dark";
@@ -30,6 +31,7 @@ function FromFile({ clip, turn, onExpand }: Props<FileClip>) {
   if (video.hasFailed) return <CannotPlay reason="unreadable" originalUrl={clip.originalUrl} />;
   return (
     <>
+      <Backdrop posterPath={clip.posterPath} />
       <VideoSurface video={video} />
       <View className="absolute right-2 top-2 flex-row">
         <MuteButton />

@@ -8,7 +8,7 @@ import type { VideoRef } from "@/db/videos";
 import { useFileUri } from "@/hooks/useFileUri";
 import { useItem } from "@/hooks/useItem";
 
-import { clipOf } from "./clip";
+import { clipAt } from "./clip";
 import { ItemCaption } from "./ItemCaption";
 import { type PageState, VideoPage } from "./VideoPage";
 
@@ -42,17 +42,6 @@ export function SavedVideoPage({ video, wasChosen, ...state }: Props): ReactNode
     return <Warning warning={item.contentWarning} onShow={() => setUnfolded(true)} />;
   }
 
-  // A file that is only on another device is not among the item's paths.
-  const kept = [...item.media, ...(item.quotedItem?.media ?? [])].find(
-    ({ localPath }) => localPath !== null && localPath === video.path,
-  );
-  const clip = clipOf(item, kept ?? { localPath: null, embedHtml: item.embedHtml }, uriOf);
-  return (
-    <VideoPage
-      {...state}
-      clip={clip}
-      posterPath={kept?.posterPath ?? item.thumbnailPath}
-      caption={<ItemCaption item={item} clip={clip} />}
-    />
-  );
+  const clip = clipAt(item, video.path, uriOf);
+  return <VideoPage {...state} clip={clip} caption={<ItemCaption item={item} clip={clip} />} />;
 }

@@ -20,7 +20,7 @@ export function SavedVideos({ feed, start, ...frame }: Props): ReactNode {
   const { videos, loadMore } = useSavedVideos(feed, start);
   if (videos.length === 0) {
     return (
-      <NoVideos title={frame.title}>
+      <NoVideos frame={frame}>
         <EmptyState
           icon="play-outline"
           title="No videos yet"

@@ -1,23 +1,24 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/components/ui/IconButton";
 import { Picture } from "@/components/ui/Picture";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsLow } from "@/hooks/useIsLow";
 import type { Turn } from "@/hooks/useTurn";
 import { useVideoFile } from "@/hooks/useVideoFile";
 
+import { Backdrop } from "./Backdrop";
 import { CannotPlay } from "./CannotPlay";
 import type { Clip, FileClip } from "./clip";
 import { DARK_HEADER_HEIGHT } from "./DarkScreen";
-import { MuteButton } from "./MuteButton";
 import { OfficialPlayer } from "./OfficialPlayer";
 import { PlayMark } from "./PlayMark";
-import { SeekBar } from "./SeekBar";
 import { Shade } from "./Shade";
+import { VideoControls } from "./VideoControls";
 import { VideoSurface } from "./VideoSurface";
+
+const CONTROLS_STAY_MS = 3000;
 
 /** What the pager tells each of its pages. */
 export interface PageState {
@@ -27,13 +28,14 @@ export interface PageState {
   isLoaded: boolean;
   /** The user tapped this video or paged to it, so an official player may load. */
   isAsked: boolean;
+  showsControls: boolean;
+  setShowsControls: (showsControls: boolean) => void;
   /** The room to leave for the tab pill or the home bar. */
   spaceBelow: number;
 }
 
 interface Props<Shown = Clip> extends PageState {
   clip: Shown;
-  posterPath: string | null;
   caption: ReactNode;
 }
 
@@ -50,70 +52,81 @@ function Poster({ path }: { path: string | null }) {
   return <Picture source={path} fit="contain" fallback={null} className="absolute inset-0" />;
 }
 
-function LoadedFile({ clip, turn, posterPath, caption, spaceBelow }: Props<FileClip>) {
+function LoadedFile(props: Props<FileClip>) {
+  const { clip, turn, caption, spaceBelow, showsControls, setShowsControls } = props;
   const video = useVideoFile(clip.uri, turn);
   const isLow = useIsLow();
+
+  // On a phone held sideways the controls hide much of the picture, so they leave until a pause.
+  useEffect(() => {
+    if (!isLow || !video.isPlaying) return;
+    const timer = setTimeout(() => setShowsControls(false), CONTROLS_STAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setShowsControls(true);
+    };
+  }, [isLow, video.isPlaying, setShowsControls]);
+
   return (
     <>
       {video.hasFailed ? (
         <CannotPlay reason="unreadable" originalUrl={clip.originalUrl} />
       ) : (
         <>
-          {video.durationSec === 0 && <Poster path={posterPath} />}
+          {video.durationSec === 0 && <Poster path={clip.posterPath} />}
           <VideoSurface video={video} />
         </>
       )}
-      <Shade edge="bottom">
-        <Footer spaceBelow={spaceBelow}>
-          {!(isLow && video.isPlaying) && caption}
-          <View className="-mx-3 flex-row items-center gap-1">
-            <IconButton
-              isBare
-              tone="onFill"
-              icon={video.isPlaying ? "pause" : "play"}
-              label={video.isPlaying ? "Pause" : "Play"}
-              disabled={video.hasFailed}
-              onPress={video.toggle}
-            />
-            <SeekBar file={video} />
-            <MuteButton isBare />
-          </View>
-        </Footer>
-      </Shade>
+      {showsControls && (
+        <Shade edge="bottom">
+          <Footer spaceBelow={spaceBelow}>
+            {caption}
+            <VideoControls video={video} />
+          </Footer>
+        </Shade>
+      )}
     </>
   );
 }
 
-function WithoutFile({ clip, turn, isAsked, posterPath }: Props) {
+function WithoutFile({ clip, turn, isAsked }: Props) {
   if (clip.plays !== "online")
     return <CannotPlay reason="notKept" originalUrl={clip.originalUrl} />;
   if (turn.isHeld && isAsked) return <OfficialPlayer clip={clip} />;
   return (
     <Touchable label="Play" className="flex-1" onPress={turn.take}>
-      <Poster path={posterPath} />
+      <Poster path={clip.posterPath} />
       <PlayMark />
     </Touchable>
   );
 }
 
-/** One video, filling the screen. */
-export function VideoPage(props: Props): ReactNode {
-  const { clip, isLoaded, posterPath, caption, spaceBelow } = props;
+/** Nothing may cover an official player, and the room around it is where a swipe can start. */
+function FramedPage(props: Props) {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isLow = useIsLow();
-  if (clip.plays === "file") {
-    return isLoaded ? <LoadedFile {...props} clip={clip} /> : <Poster path={posterPath} />;
-  }
-  // Nothing may cover an official player, and the room around it is where a swipe can start.
   return (
-    <View className="flex-1 gap-2" style={{ paddingTop: top + DARK_HEADER_HEIGHT }}>
+    <View className="flex-1 gap-3" style={{ paddingTop: top + DARK_HEADER_HEIGHT }}>
       <View className="flex-1 justify-center">
         <View className="max-h-full min-h-[200px] w-full" style={{ height: width * (9 / 16) }}>
           <WithoutFile {...props} />
         </View>
       </View>
-      <Footer spaceBelow={spaceBelow + 8}>{!isLow && caption}</Footer>
+      <Footer spaceBelow={props.spaceBelow + 12}>{!isLow && props.caption}</Footer>
     </View>
+  );
+}
+
+/** One video, filling the screen. */
+export function VideoPage(props: Props): ReactNode {
+  const { clip, isLoaded } = props;
+  return (
+    <>
+      <Backdrop posterPath={clip.posterPath} />
+      {clip.plays !== "file" && <FramedPage {...props} />}
+      {clip.plays === "file" &&
+        (isLoaded ? <LoadedFile {...props} clip={clip} /> : <Poster path={clip.posterPath} />)}
+    </>
   );
 }

@@ -42,6 +42,7 @@ export function VideoPager<Video>({
   const carousel = useRef<CarouselRef>(null);
   const [index, turnTo] = usePageIndex(videos, keyOf, startKey);
   const [askedKey, setAskedKey] = useState(startKey);
+  const [showsControls, setShowsControls] = useState(true);
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -64,6 +65,8 @@ export function VideoPager<Video>({
     // Two players stay loaded. A third lives only for the moment in which a page turns.
     isLoaded: (isFocused && page === index) || (turn.isHeld && page === index + 1),
     isAsked: keyOf(video) === askedKey,
+    showsControls,
+    setShowsControls,
     spaceBelow,
   });
 
@@ -91,7 +94,7 @@ export function VideoPager<Video>({
     </>
   );
   return (
-    <DarkScreen header={header}>
+    <DarkScreen header={showsControls && header}>
       <Pager
         ref={carousel}
         orientation="vertical"

@@ -24,7 +24,7 @@ const whereabouts = {
 function Cover({ video: { posterPath, durationSec }, clip }: { video: Slide; clip: Clip }) {
   return (
     <>
-      <Picture source={posterPath} fallback={null} className="flex-1 bg-solid" />
+      <Picture source={posterPath} fallback={null} className="flex-1 bg-accentTint" />
       <View className="absolute inset-x-3 bottom-3 flex-row flex-wrap-reverse justify-between gap-1">
         <Badge {...whereabouts[clip.plays]} />
         {durationSec ? <Badge label={formatDuration(durationSec)} /> : null}

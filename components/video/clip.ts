@@ -2,26 +2,50 @@ import type { Slide } from "@/components/item/MediaTile";
 import type { ShownItem } from "@/db/shownItems";
 import { playerUrlOf } from "@/lib/embed";
 
-/** How a video plays: from a file, in its platform's player, or not at all. */
-export type Clip =
-  | { plays: "file"; uri: string; originalUrl: string | null }
-  | { plays: "online"; playerUrl: string; platform: string; originalUrl: string | null }
-  | { plays: "nowhere"; originalUrl: string | null };
+interface Source {
+  originalUrl: string | null;
+  posterPath: string | null;
+}
 
-export type FileClip = Extract<Clip, { plays: "file" }>;
-export type OnlineClip = Extract<Clip, { plays: "online" }>;
+export type FileClip = Source & { plays: "file"; uri: string };
+export type OnlineClip = Source & { plays: "online"; playerUrl: string; platform: string };
+
+/** How a video plays: from a file, in its platform's player, or not at all. */
+export type Clip = FileClip | OnlineClip | (Source & { plays: "nowhere" });
 
 export function clipOf(
-  { platform, sourceUrl: originalUrl }: ShownItem,
-  { localPath, embedHtml = null }: Pick<Slide, "localPath" | "embedHtml">,
+  { platform, sourceUrl }: ShownItem,
+  {
+    localPath,
+    posterPath,
+    embedHtml = null,
+  }: Pick<Slide, "localPath" | "posterPath" | "embedHtml">,
   uriOf: (path: string) => string,
 ): Clip {
-  if (localPath) return { plays: "file", uri: uriOf(localPath), originalUrl };
+  const source = { originalUrl: sourceUrl, posterPath };
+  if (localPath) return { ...source, plays: "file", uri: uriOf(localPath) };
   const player = playerUrlOf(embedHtml);
-  if (player) return { plays: "online", playerUrl: player.href, platform, originalUrl };
-  return { plays: "nowhere", originalUrl };
+  if (player) return { ...source, plays: "online", playerUrl: player.href, platform };
+  return { ...source, plays: "nowhere" };
+}
+
+/** The item's kept file at this path. Without that file, its official player if it has one. */
+export function clipAt(
+  item: ShownItem,
+  path: string | null,
+  uriOf: (path: string) => string,
+): Clip {
+  const kept = [...item.media, ...(item.quotedItem?.media ?? [])].find(
+    ({ localPath }) => localPath !== null && localPath === path,
+  );
+  const posterPath = kept?.posterPath ?? item.thumbnailPath;
+  return clipOf(
+    item,
+    { localPath: kept?.localPath ?? null, posterPath, embedHtml: item.embedHtml },
+    uriOf,
+  );
 }
 
 export function localClip(uri: string): FileClip {
-  return { plays: "file", uri, originalUrl: null };
+  return { plays: "file", uri, originalUrl: null, posterPath: null };
 }

@@ -6,7 +6,7 @@ const ORIGIN = `https://${HOST}`;
 export const REFUSED = "refused";
 
 /** The address that plays at once in our page. At second 0 the link's own start time stands. */
-export function playingUrl(playerUrl: string, startSec: number): string {
+function playingUrl(playerUrl: string, startSec: number): string {
   const url = new URL(playerUrl);
   const start = Math.floor(startSec);
   const add = (params: Record<string, string>) =>

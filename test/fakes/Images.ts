@@ -6,5 +6,9 @@ export function createFakeImages(files: Files): Images {
     await files.write(to, await files.read(from));
     return { width: 640, height: 480 };
   }
-  return { shrink: copy, drawPoster: copy };
+  return {
+    shrink: copy,
+    drawPoster: copy,
+    firstFrame: async (uri) => ({ uri, width: 640, height: 480 }),
+  };
 }

@@ -28,7 +28,6 @@ class FakePlayer {
 
   play = () => this.setPlaying(true);
   pause = () => this.setPlaying(false);
-  generateThumbnailsAsync = async () => [{ uri: `${this.uri}#still` }];
 
   release() {
     players.alive = players.alive.filter((player) => player !== this);
@@ -56,11 +55,9 @@ class FakePlayer {
 
 export const players = { alive: new Array<FakePlayer>(), mostAlive: 0 };
 
-export const createVideoPlayer = (uri: string) => new FakePlayer(uri);
-
 export function useVideoPlayer(uri: string, setup: (player: FakePlayer) => void) {
   const [player] = useState(() => {
-    const created = createVideoPlayer(uri);
+    const created = new FakePlayer(uri);
     setup(created);
     return created;
   });

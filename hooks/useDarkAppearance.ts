@@ -1,0 +1,10 @@
+import type { Appearance } from "@/context/AppearanceContext";
+import { paletteFor } from "@/lib/theme/palette";
+
+import { useAppSelector } from "./useAppSelector";
+
+/** The dark scheme with the user's accent, whichever scheme is on. */
+export function useDarkAppearance(): Appearance {
+  const accent = useAppSelector((state) => state.view.accent);
+  return { scheme: "dark", palette: paletteFor("dark", accent) };
+}
