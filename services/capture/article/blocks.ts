@@ -13,7 +13,10 @@ export interface Block {
   prose: number;
 }
 
+const LONG_TEXT = 600;
 const PARTS_OF_A_TEXT = names("blockquote dd dl figcaption li ol p ul");
+
+export const isLongText = ({ prose }: Block): boolean => prose >= LONG_TEXT;
 
 export const proseOf = (blocks: Block[]): number =>
   blocks.reduce((sum, { prose }) => sum + prose, 0);

@@ -1,6 +1,14 @@
 import { isTag, isText, Text, type ChildNode, type Element } from "domhandler";
 
-import { createElement, elementsNamed, holds, names, pathOf } from "@/services/html/nodes";
+import {
+  BLOCKS,
+  createElement,
+  elementsNamed,
+  holds,
+  isBlank,
+  names,
+  pathOf,
+} from "@/services/html/nodes";
 
 import { copyCode } from "./code";
 import { EMBEDS, linkToEmbed } from "./embeds";
@@ -16,6 +24,7 @@ const KEPT_WHOLE = names("blockquote code figcaption math");
 const LAYOUT_PARTS = names("br h1 p table");
 /** Readability or the sanitiser would drop these, though by now they hold the article. */
 const MADE_PLAIN = names("aside body center footer form head html nav");
+const TABLE_PARTS = names("table tbody td tr");
 const DIVIDERS = names("div section span");
 
 interface Survey {
@@ -29,9 +38,10 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
   const isKept = keptPartsTest(place, measures);
   const aroundText = new Set(place.text && pathOf(place.text));
   const aroundBlocks = new Set(place.blocks.flatMap(pathOf));
+  const layoutTable = layoutTableAround([...aroundText]);
 
   function copy(node: ChildNode, isInWhole: boolean): ChildNode | ChildNode[] {
-    if (isText(node)) return new Text(node.data);
+    if (isText(node)) return new Text(isBlank(node) ? " " : node.data);
     if (!isTag(node) || isUnseen(node) || !(isInWhole || isKept(node))) return [];
 
     if (isPicture(node)) return copyPicture(node, baseUrl) ?? [];
@@ -51,9 +61,9 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
   function rebuild(original: Element, children: ChildNode[]): ChildNode | ChildNode[] {
     const { name } = original;
     if (aroundText.has(original) && place.isCertain) {
-      // Their own names, such as "sidebar-layout", could only mislead Readability.
-      return createElement("div", original === place.text ? { class: "article" } : {}, children);
+      return asArticle(children, original === place.text);
     }
+    if (layoutTable.has(original)) return createElement("div", {}, children);
     const holdsOnlyAPart = aroundBlocks.has(original) && !aroundText.has(original);
     if (holdsOnlyAPart && DIVIDERS.has(name)) return withoutDivider(original, children);
 
@@ -78,6 +88,25 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
 function isKeptWhole({ name, children }: Element): boolean {
   if (name === "table") return !children.some((child) => holds(child, LAYOUT_PARTS));
   return KEPT_WHOLE.has(name);
+}
+
+/**
+ * Readability drops a `<div>` with many pictures, or with a name such as "sidebar-layout", and then
+ * starts over. But only in a `<div>` does it score bare text.
+ */
+function asArticle(children: ChildNode[], isInnermost: boolean): Element {
+  const hasBareText = children.some((child) => !isBlank(child) && !holds(child, BLOCKS));
+  return createElement(
+    hasBareText ? "div" : "article",
+    isInnermost ? { class: "article" } : {},
+    children,
+  );
+}
+
+/** A table with the whole article in one cell only lays out the page. */
+function layoutTableAround(path: Element[]): Set<Element> {
+  const cell = path.findIndex(({ name }) => name === "td");
+  return new Set(cell < 0 ? [] : path.slice(cell).filter(({ name }) => TABLE_PARTS.has(name)));
 }
 
 function nameOfCopy(original: Element): string {

@@ -63,6 +63,18 @@ test("an English story on a right-to-left site reads left to right", async () =>
   expect((await read(`<html dir="rtl"><body>${prose()}</body></html>`))?.isRightToLeft).toBe(false);
 });
 
+test("an Arabic title is not repeated in the body", async () => {
+  const page = `<title>برك الشاطئ</title><article><h1>برك الشاطئ</h1>${arabic}</article>`;
+
+  expect((await read(page))?.cleanHtml).toBe(arabic);
+});
+
+test("the text does not open with a caption", async () => {
+  const figure = '<figure><img src="/a.jpg"><figcaption>A crab</figcaption></figure>';
+
+  expect((await extract(`<article>${figure}${prose()}</article>`))?.text).toMatch(/^The tide/);
+});
+
 test("a short Chinese story is an article", async () => {
   const story = "<p>潮水每天退去两次，每次都在岩石之间留下一排小水池。</p>".repeat(3);
 

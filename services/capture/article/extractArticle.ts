@@ -1,10 +1,11 @@
 import render from "dom-serializer";
+import { Document, type Element } from "domhandler";
 
 import { yieldToScreen } from "@/lib/yieldToScreen";
 import { metaContents } from "@/services/capture/page/metaTags";
 import { chooseTitle, siteNameTest } from "@/services/capture/page/title";
 import { treeToText } from "@/services/html/htmlToText";
-import { textOf } from "@/services/html/nodes";
+import { isNamed, names, textOf } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 import { sanitizeHtml } from "@/services/html/sanitize";
 
@@ -35,6 +36,7 @@ export interface ExtractedArticle {
 }
 
 const MIN_WORDS = 30;
+const FIGURES = names("figcaption figure");
 
 /** Null when the page holds no article. The screen gets a turn between the steps. */
 export async function extractArticle(page: ParsedPage): Promise<ExtractedArticle | null> {
@@ -44,16 +46,19 @@ export async function extractArticle(page: ParsedPage): Promise<ExtractedArticle
   await yieldToScreen();
 
   const siteNames = metaContents(page, "og:site_name");
-  const titles = [...metaContents(page, "og:title"), page.title];
-  const title = chooseTitle(titles, headlines.map(textOf), siteNameTest(page.url, siteNames));
+  const headings = headlines.map(textOf);
+  const declared = [...metaContents(page, "og:title"), page.title];
+  const title = chooseTitle(declared, headings, siteNameTest(page.url, siteNames)) ?? headings[0];
+  // A page's only first-level heading is its title too, in other words.
+  const titles = [title ?? "", ...(headings.length === 1 ? headings : [])];
   resolveLinks(body, page);
   flatten(body);
-  dropLeftovers(body, page.url, title);
+  dropLeftovers(body, page.url, titles);
   addLeadPhoto(body, page, start);
   await yieldToScreen();
 
   const cleanHtml = sanitizeHtml(render(body.children, { encodeEntities: "utf8" }));
-  const text = treeToText(body);
+  const text = textFromFirstLine(body);
   const wordCount = countWords(text);
   if (wordCount < MIN_WORDS || listsOtherStories(body, wordCount, page)) return null;
   return {
@@ -67,4 +72,10 @@ export async function extractArticle(page: ParsedPage): Promise<ExtractedArticle
     wordCount,
     pictures: listPictures(body),
   };
+}
+
+/** A card shows how the text opens, which should not be a photo's caption. */
+function textFromFirstLine({ children }: Element): string {
+  const first = children.findIndex((child) => !isNamed(child, FIGURES) && textOf(child) !== "");
+  return treeToText(new Document(children.slice(Math.max(first, 0))));
 }

@@ -107,7 +107,7 @@ function captionFrom({ children }: Element): Element {
 function inlineText(node: ChildNode): ChildNode[] {
   if (!isTag(node)) return [node];
   const children = node.children.flatMap(inlineText);
-  if (children.every(isBlank)) return children;
+  if (children.every(isBlank)) return children.slice(0, 1);
   // A caption and its credit are often two spans that only a style sheet sets apart.
   const standsApart =
     BLOCKS.has(node.name) || (node.name === "span" && !!node.prev && isTag(node.prev));

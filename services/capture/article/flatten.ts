@@ -1,6 +1,14 @@
 import { isTag, type ChildNode, type Element } from "domhandler";
 
-import { BLOCKS, createElement, holds, isBlank, names, rewrite } from "@/services/html/nodes";
+import {
+  BLOCKS,
+  createElement,
+  holds,
+  isBlank,
+  isInside,
+  names,
+  rewrite,
+} from "@/services/html/nodes";
 
 const WRAPPERS = names("article div header main section");
 /** These wrap whole articles too, though they are meant for a few words. */
@@ -14,11 +22,15 @@ export function flatten(body: Element): void {
     // The title, which the Reader shows above the article, is its only first-level heading.
     if (name === "h1") element.name = "h2";
     if (name === "p" && isEmpty(element)) return [];
-    const isWrapper =
-      WRAPPERS.has(name) ||
-      ((INLINE_WRAPPERS.has(name) || name.includes("-")) && holds(element, BLOCKS));
-    return isWrapper ? contentsOf(element) : element;
+    return isWrapper(element) ? contentsOf(element) : element;
   });
+}
+
+function isWrapper(element: Element): boolean {
+  const { name } = element;
+  if (name === "td" || name === "tr") return !isInside(element, "table");
+  const isCustom = name.includes("-");
+  return WRAPPERS.has(name) || ((INLINE_WRAPPERS.has(name) || isCustom) && holds(element, BLOCKS));
 }
 
 /** Shows nothing, and no link leads to it. */

@@ -5,7 +5,8 @@ import { elementsIn, elementsNamed, HEADINGS, names } from "@/services/html/node
 import { isLabelled } from "./labels";
 
 const UNSEEN_TAGS = names(`
-  base canvas datalist dialog input link meta option script select source style svg template textarea title`);
+  base canvas datalist dialog input link meta option script select source style svg template
+  textarea title`);
 const HIDING_STYLE = /display:\s*none|visibility:\s*hidden/i;
 const HIDING_CLASS = /sr-only|screen-?reader|visually-?hidden|off-?screen|print-(?:only|block)/i;
 
@@ -19,9 +20,9 @@ const FURNITURE = names(`
 /** Sites also use these words for parts of the article, so they only count on a small block. */
 const TRIMMINGS = names(`
   ad ads adsense adv author authors avatar banner btn button buttons byline categories counter cta
-  date dateline disclaimer disclosure donate editsection follow headerlink like likes login logo meta
-  metadata newsletter next noprint postinfo posted prev previous print published rating search share sharedaddy
-  shares sharing signup skip social sponsor sponsored submitted subscribe
+  date dateline disclaimer disclosure donate editsection follow headerlink like likes login logo
+  meta metadata newsletter next noprint postinfo posted prev previous print published rating search
+  share sharedaddy shares sharing signup skip social sponsor sponsored submitted subscribe
   subscription tags timestamp toolbar tools updated`);
 
 const NOTES = names("admonition callout endnotes footnote footnotes note sidenote tip warning");

@@ -8,6 +8,7 @@ import { isAdvertLabel, isDateline, isLeadIn, isSignOff, isTeaser, type Line } f
 
 const NEVER_DROPPED = names("blockquote code figcaption figure img math pre table");
 const LISTS = names("ol ul");
+const MAX_TITLE_LENGTH = 300;
 const OPENING_LINES = 5;
 const CLOSING_LINES = 4;
 /** Past this share of the text, the links are what the article is about. */
@@ -16,12 +17,12 @@ const MAX_TEASER_SHARE = 0.3;
 const lengthOf = (lines: Line[]) => lines.reduce((sum, { text }) => sum + text.length, 0);
 
 /** Drops the lines that sites put among an article's paragraphs, and that no markup sets apart. */
-export function dropLeftovers(body: Element, pageUrl: string, title = ""): void {
+export function dropLeftovers(body: Element, pageUrl: string, titles: string[]): void {
   const all = body.children.filter(isTag).map((element) => ({ element, text: textOf(element) }));
   const lines = all.filter(({ element }) => !holds(element, NEVER_DROPPED));
 
   const leftovers = new Set([
-    ...openingMatter(lines, title),
+    ...openingMatter(lines, titles),
     ...lines.filter(isAdvertLabel),
     ...lines.slice(1).slice(-CLOSING_LINES).filter(isSignOff),
     ...teasers(lines, siteOf(pageUrl)),
@@ -37,8 +38,8 @@ export function dropLeftovers(body: Element, pageUrl: string, title = ""): void 
 }
 
 /** The Reader shows the title and the date itself. */
-function openingMatter(lines: Line[], title: string): Line[] {
-  const isTitle = ({ text }: Line) => text.length < title.length * 2 && isAmong(text, [title]);
+function openingMatter(lines: Line[], titles: string[]): Line[] {
+  const isTitle = ({ text }: Line) => text.length <= MAX_TITLE_LENGTH && isAmong(text, titles);
   return lines.slice(0, OPENING_LINES).filter((line) => isDateline(line) || isTitle(line));
 }
 

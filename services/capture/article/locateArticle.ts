@@ -2,11 +2,18 @@ import type { Element } from "domhandler";
 
 import { ancestorsOf, names } from "@/services/html/nodes";
 
-import { findBlocks, findLoneWrappers, holdsShareOf, proseOf, type Block } from "./blocks";
+import {
+  findBlocks,
+  findLoneWrappers,
+  holdsShareOf,
+  isLongText,
+  proseOf,
+  type Block,
+} from "./blocks";
 import { isFurniture } from "./furniture";
 import { isLabelled } from "./labels";
 import type { TextMeasures } from "./measureText";
-import { isInSameArticle, isSameMake } from "./splitArticle";
+import { findParts } from "./splitArticle";
 
 /** Roughly where on a page its article is. Readability then finds the exact bounds. */
 export interface ArticlePlace {
@@ -32,7 +39,6 @@ const COMMENT_LABELS = names("comment commentlist comments disqus replies");
 const ARTICLE_BONUS = 2;
 const ARTICLE_LABELS = names("article entry post story");
 const HOLDER_SHARE = 0.8;
-const LONG_TEXT = 600;
 /** With less prose, the article may be mostly tables or pictures, and so anywhere on the page. */
 const MIN_PROSE_TO_NARROW = 300;
 
@@ -45,24 +51,17 @@ export function locateArticle(headlines: Element[], measures: TextMeasures): Art
   const spine = new Set(core.path);
   const isOutsideFurniture = ({ path }: Block) =>
     path.every((outer) => spine.has(outer) || !isFurniture(outer));
-  const continuesCore = ({ path, prose }: Block) =>
-    isSameMake(path, core.path, aroundHeadline) ||
-    (prose >= LONG_TEXT && isInSameArticle(path, core.path));
   const blocks = allBlocks.filter(isOutsideFurniture);
-  const loneParts = findLoneWrappers(measures).filter(
-    ({ element, path }) => !spine.has(element) && isSameMake(path, core.path, aroundHeadline),
+  const parts = findParts(core.path, blocks, findLoneWrappers(measures), aroundHeadline).filter(
+    isOutsideFurniture,
   );
-  const parts = [...blocks.filter(continuesCore), ...loneParts.filter(isOutsideFurniture)];
   const partsProse = proseOf(parts);
   const isCertain = core.discount === 1 && isCalledArticle(core.path);
 
   // In doubt, even supposed furniture is a rival if it outweighs the article.
-  const heavier = allBlocks.filter(
-    ({ path, prose }) => prose > partsProse && !path.some(isComment),
-  );
-  const rivals = (isCertain ? blocks : [...blocks, ...heavier]).filter(
-    ({ prose }) => prose >= LONG_TEXT,
-  );
+  const outweighs = ({ path, prose }: Block) =>
+    !isCertain && prose > partsProse && !path.some(isComment);
+  const rivals = [...blocks, ...allBlocks.filter(outweighs)].filter(isLongText);
 
   const prose = partsProse * core.discount;
   const holder =

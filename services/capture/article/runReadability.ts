@@ -18,7 +18,7 @@ const ORIGINAL = "data-original";
 /**
  * Lets Readability choose the article's blocks. It works on an outline of the region, in which a
  * paragraph or a figure is only its text, links and picture, which is all that it judges them by.
- * That halves its work, and what it chooses comes back whole.
+ * That spares it work, and what it chooses comes back whole.
  *
  * It tries again, less strictly, for as long as it finds less text than `minLength`.
  */
