@@ -55,6 +55,7 @@ export function useZoom(
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
       const next = clamp(scale.get() * scaleChange, 1, MOST_SCALE);
       const growth = next / scale.get();
       // What lies between the fingers stays there.
@@ -64,6 +65,7 @@ export function useZoom(
       scale.set(next);
     })
     .onEnd(() => {
+      "worklet";
       const staysZoomed = scale.get() >= LEAST_SCALE;
       if (!staysZoomed) scale.set(withTiming(1));
       scheduleOnRN(onZoom, staysZoomed);
@@ -73,6 +75,7 @@ export function useZoom(
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      "worklet";
       const { x, y } = inFrame(offset.get(), scale.get());
       offset.set({ x: x + changeX, y: y + changeY });
     });
@@ -81,6 +84,7 @@ export function useZoom(
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {
+      "worklet";
       const pull = 1 - STEP_SCALE;
       if (!isZoomed)
         offset.set(withTiming({ x: (x - width / 2) * pull, y: (y - height / 2) * pull }));
@@ -89,7 +93,10 @@ export function useZoom(
 
   const tap = Gesture.Tap()
     .maxDistance(8)
-    .onStart(() => scheduleOnRN(onTap));
+    .onStart(() => {
+      "worklet";
+      scheduleOnRN(onTap);
+    });
 
   const style = useAnimatedStyle<ViewStyle>(() => {
     const { x, y } = inFrame(offset.get(), scale.get());

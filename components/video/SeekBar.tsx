@@ -48,7 +48,8 @@ export function SeekBar({ file, isCompact }: { file: FilePlayer; isCompact?: boo
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // iOS lets VoiceOver adjust it only under this older name for a slider.
+          accessibilityRole="adjustable"
           aria-label="Position"
           aria-valuemin={0}
           aria-valuemax={Math.floor(durationSec)}

@@ -80,7 +80,7 @@ function LoadedFile(props: Props<FileClip>) {
       {showsControls && (
         <Shade edge="bottom">
           <Footer spaceBelow={spaceBelow}>
-            {caption}
+            {!isLow && caption}
             <VideoControls video={video} />
           </Footer>
         </Shade>
