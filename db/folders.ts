@@ -1,7 +1,7 @@
-import { and, eq, gt, lt } from "drizzle-orm";
+import { and, type Column, eq, gt, lt } from "drizzle-orm";
 
 import type { Database } from "./database";
-import { itemFiles, untidyFolders } from "./schema";
+import { draftFiles, itemFiles, untidyFolders } from "./schema";
 
 export function markUntidy(db: Database, folder: string): void {
   db.insert(untidyFolders).values({ folder }).onConflictDoNothing().run();
@@ -19,14 +19,17 @@ export function listUntidy(db: Database): string[] {
     .map((row) => row.folder);
 }
 
-/** The paths in a folder that some item owns on this device. */
+/** The paths in a folder that some item or draft owns on this device. */
 export function ownedPaths(db: Database, folder: string): Set<string> {
   // "0" is the character after "/", so this range is the folder, read from the primary key.
-  const inFolder = and(gt(itemFiles.path, `${folder}/`), lt(itemFiles.path, `${folder}0`));
+  const inFolder = (path: Column) => and(gt(path, `${folder}/`), lt(path, `${folder}0`));
   const files = db
     .select({ path: itemFiles.path })
     .from(itemFiles)
-    .where(and(inFolder, eq(itemFiles.isOnDevice, true)))
+    .where(and(inFolder(itemFiles.path), eq(itemFiles.isOnDevice, true)))
+    .unionAll(
+      db.select({ path: draftFiles.path }).from(draftFiles).where(inFolder(draftFiles.path)),
+    )
     .all();
   return new Set(files.map((file) => file.path));
 }

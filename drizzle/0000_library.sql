@@ -1,3 +1,22 @@
+CREATE TABLE `draft_files` (
+	`path` text NOT NULL,
+	`draft_id` text NOT NULL,
+	`bytes` integer NOT NULL,
+	PRIMARY KEY(`path`, `draft_id`),
+	FOREIGN KEY (`draft_id`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text,
+	`rich_text` text NOT NULL,
+	`feed_ids` text NOT NULL,
+	`media` text NOT NULL,
+	`links` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `feeds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`is_home` integer DEFAULT false NOT NULL,
@@ -185,6 +204,10 @@ CREATE TABLE `settings` (
 CREATE TABLE `extended_copies` (
 	`item_id` text PRIMARY KEY NOT NULL,
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sync_attempts` (
+	`batch_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sync_batches` (

@@ -1,7 +1,7 @@
 -- The index holds no text of its own. Its rowid is items.seq.
 CREATE VIRTUAL TABLE search USING fts5(
   kind, heading, body,
-  content = '', contentless_delete = 1, prefix = '3',
+  content = '', contentless_delete = 1, prefix = '3 4',
   tokenize = "unicode61 remove_diacritics 0 categories 'L* N* M* So'"
 );
 --> statement-breakpoint

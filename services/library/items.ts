@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import type { Database } from "@/db/database";
 import { findDeletedBefore, setDeleted, updateReading } from "@/db/items";
 import { addMembership, feedIdsOf, removeMembership } from "@/db/memberships";
 import { purge } from "@/db/sync/tombstones";
@@ -11,12 +12,19 @@ import type { Library } from "./library";
 const PURGE_BATCH = 100;
 
 /** Puts the item in exactly these feeds. With none, it is only in Home. */
+export function setMemberships(
+  tx: Database,
+  id: string,
+  feedIds: readonly string[],
+  now: number,
+): void {
+  const left = feedIdsOf(tx, id).filter((feedId) => !feedIds.includes(feedId));
+  for (const feedId of feedIds) addMembership(tx, id, feedId, now);
+  for (const feedId of left) removeMembership(tx, id, feedId, now);
+}
+
 export function moveToFeeds(library: Library, id: string, feedIds: readonly string[]): void {
-  library.commit([id], (tx, now) => {
-    const left = feedIdsOf(tx, id).filter((feedId) => !feedIds.includes(feedId));
-    for (const feedId of feedIds) addMembership(tx, id, feedId, now);
-    for (const feedId of left) removeMembership(tx, id, feedId, now);
-  });
+  library.commit([id], (tx, now) => setMemberships(tx, id, feedIds, now));
 }
 
 export function markRead(library: Library, id: string, isRead: boolean): void {

@@ -85,14 +85,14 @@ function textOnly(downloads: Downloads, capture: Capture): [Downloads, Capture] 
   ];
 }
 
-function firstPictureUrl({ media = [], coverUrl }: Capture): string | undefined {
+export function firstPictureUrl({ media = [], coverUrl }: Capture): string | undefined {
   const pictures = media.map((asset) =>
     asset.type === "image" ? asset.remoteUrl : asset.posterUrl,
   );
   return pictures.find(Boolean) ?? coverUrl;
 }
 
-function firstPicturePath(media: Media[]): string | null {
+export function firstPicturePath(media: Media[]): string | null {
   return (
     media
       .map((asset) => (asset.type === "image" ? asset.localPath : asset.posterPath))

@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import { itemFiles } from "@/db/schema";
+import { draftFiles, itemFiles } from "@/db/schema";
 import type { Files } from "@/services/seams";
 import { SCRATCH_FOLDER } from "@/services/storage/itemFolders";
 import { openNodeDatabase } from "@/test/fakes/Database";
@@ -50,7 +50,11 @@ function createFailingStorage(fault: Fault) {
 /** No row names a missing or half-written file, and no file lacks a row. */
 async function expectFilesToMatchRows(library: TestLibrary) {
   const { path, bytes, isOnDevice } = itemFiles;
-  const rows = library.db.select({ path, bytes }).from(itemFiles).where(eq(isOnDevice, true));
+  const rows = library.db
+    .select({ path, bytes })
+    .from(itemFiles)
+    .where(eq(isOnDevice, true))
+    .union(library.db.select({ path: draftFiles.path, bytes: draftFiles.bytes }).from(draftFiles));
   const stored = (await library.storedFiles()).map(async (path) => ({
     path,
     bytes: await library.files.size(path),
