@@ -10,7 +10,9 @@ import { useServices } from "./useServices";
 
 interface ItemFeeds {
   feedIds: string[];
-  /** Asks first if the item would leave its last locked feed. Resolves true once it has moved. */
+  /** Asks if the item would leave its last locked feed. */
+  mayMoveTo: (feedIds: string[]) => Promise<boolean>;
+  /** Resolves true once it has moved. */
   moveTo: (feedIds: string[]) => Promise<boolean>;
 }
 
@@ -32,10 +34,13 @@ export function useItemFeeds(itemId: string): ItemFeeds {
       confirmLabel: "Take it out",
     });
 
+  const mayMoveTo = async (chosen: string[]) =>
+    !hasLock(feedIds) || hasLock(chosen) || confirmUnlocking();
+
   async function moveTo(chosen: string[]) {
-    if (hasLock(feedIds) && !hasLock(chosen) && !(await confirmUnlocking())) return false;
+    if (!(await mayMoveTo(chosen))) return false;
     return attempt("Couldn't move it", () => moveToFeeds(library, itemId, chosen));
   }
 
-  return { feedIds, moveTo };
+  return { feedIds, mayMoveTo, moveTo };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -13,6 +14,7 @@ import { slidesOf } from "@/components/item/MediaTile";
 import { MissingItem } from "@/components/item/MissingItem";
 import { PdfButton } from "@/components/item/PdfButton";
 import { QuoteBox } from "@/components/item/QuoteBox";
+import { RichText } from "@/components/item/RichText";
 import { SavedText } from "@/components/item/SavedText";
 import { StatusBanner } from "@/components/item/StatusBanner";
 import { Button } from "@/components/ui/Button";
@@ -48,6 +50,19 @@ function SourceButtons({ url, isCarousel }: { url: string; isCarousel: boolean }
   );
 }
 
+function EditButton({ itemId }: { itemId: string }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      look="secondary"
+      icon="create-outline"
+      label="Edit"
+      className="mx-2"
+      onPress={() => navigation.navigate("Compose", { itemId })}
+    />
+  );
+}
+
 /** The screen of a post, a video or a link. */
 export function PostDetail({ route }: RouteProps<"Post">): ReactNode {
   const item = useItem(route.params.itemId);
@@ -60,7 +75,7 @@ export function PostDetail({ route }: RouteProps<"Post">): ReactNode {
         <Folded warning={item.contentWarning}>
           <SavedText selectable text={item.title} variant="display" />
           {item.kind === "video" && <Gallery itemId={item.id} slides={slidesOf(item)} />}
-          <SavedText selectable hasLiveLinks text={item.text} variant="lead" tone="body" />
+          <RichText selectable item={item} variant="lead" />
           {item.kind !== "video" && <Gallery itemId={item.id} slides={slidesOf(item)} />}
           {item.links?.map((link) => (
             <LinkBox key={link.url} link={link} />
@@ -82,6 +97,7 @@ export function PostDetail({ route }: RouteProps<"Post">): ReactNode {
       {item.sourceUrl !== null && (
         <SourceButtons url={item.sourceUrl} isCarousel={item.isCarousel} />
       )}
+      {item.kind === "ownPost" && item.deletedAt === null && <EditButton itemId={item.id} />}
     </DetailScreen>
   );
 }

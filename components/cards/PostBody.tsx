@@ -5,6 +5,7 @@ import { LinkBox } from "@/components/item/LinkBox";
 import { MediaStrip } from "@/components/item/MediaStrip";
 import { slidesOf } from "@/components/item/MediaTile";
 import { QuoteBox } from "@/components/item/QuoteBox";
+import { RichText } from "@/components/item/RichText";
 import { SavedText } from "@/components/item/SavedText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -15,19 +16,15 @@ const MOST_LINKS = 2;
 const CUT_LINES = 5;
 const CUT_LENGTH = 300;
 
-function CutText({ text }: { text: string | null }) {
+function CutText({ item }: Pick<CardBodyProps, "item">) {
+  const { text } = item;
   const [isExpanded, setExpanded] = useState(false);
   const isLong =
     text !== null && (text.length > CUT_LENGTH || text.split("\n").length > CUT_LINES + 2);
   const isCut = isLong && !isExpanded;
   return (
     <>
-      <SavedText
-        text={text}
-        tone="body"
-        hasLiveLinks
-        numberOfLines={isCut ? CUT_LINES : undefined}
-      />
+      <RichText item={item} variant="body" numberOfLines={isCut ? CUT_LINES : undefined} />
       {isCut && (
         <Touchable
           label="Show more"
@@ -47,7 +44,7 @@ export function PostBody({ item, feedId, excerpt }: CardBodyProps): ReactNode {
   return (
     <>
       <SavedText text={item.title} variant="headline" numberOfLines={4} />
-      {excerpt ?? <CutText text={item.text} />}
+      {excerpt ?? <CutText item={item} />}
       <MediaStrip itemId={item.id} feedId={feedId} media={slidesOf(item)} height={232} />
       {item.links?.slice(0, MOST_LINKS).map((link) => (
         <LinkBox key={link.url} link={link} />

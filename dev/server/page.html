@@ -6,6 +6,10 @@
     <title>Tuckaway preview</title>
     <link rel="icon" href="data:," />
     <style>
+      body {
+        font-family:
+          -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+      }
       html,
       body,
       #root {
