@@ -56,18 +56,16 @@ function describe({ status, waiting }: Props): ComponentProps<typeof Banner> {
   }
   if (problem) {
     const isSignedOut = problem === "unreachable" && place?.type === "iCloud";
-    return {
-      icon: "warning-outline",
-      tone: "warning",
-      ...problems[isSignedOut ? "signedOut" : problem],
-    };
+    const { title, message } = problems[isSignedOut ? "signedOut" : problem];
+    const tail = waiting > 0 ? ` ${describeWaiting(waiting)}.` : "";
+    return { icon: "warning-outline", tone: "warning", title, message: message + tail };
   }
 
-  const when =
-    lastSyncAt === null ? null : `${formatDate(lastSyncAt)} at ${format(lastSyncAt, "p")}`;
-  if (waiting > 0 || !when) {
-    const message = when ? `Last synced ${when}` : "Not synced yet";
-    return { icon: "time-outline", tone: "accent", title: describeWaiting(waiting), message };
+  const toCome = { icon: "time-outline", tone: "accent" } as const;
+  if (lastSyncAt === null) return { ...toCome, title: "Not synced yet" };
+  const when = `${formatDate(lastSyncAt)} at ${format(lastSyncAt, "p")}`;
+  if (waiting > 0) {
+    return { ...toCome, title: describeWaiting(waiting), message: `Last synced ${when}` };
   }
   return { icon: "checkmark-circle-outline", tone: "success", title: "Last synced", message: when };
 }

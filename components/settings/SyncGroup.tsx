@@ -23,41 +23,41 @@ export function SyncGroup(): ReactNode {
   } as const;
 
   return (
-    <View className="gap-6">
-      <SyncBanner status={sync.status} waiting={sync.waiting} />
-      <Group caption="Sync" note={LOCKS_NOTE}>
-        <SwitchRow
-          icon="sync-outline"
-          label="Sync"
-          hint="Through your own cloud"
-          isOn={syncEnabled}
-          onChange={sync.setEnabled}
+    <Group caption="Sync" note={LOCKS_NOTE}>
+      <View className="p-4">
+        <SyncBanner status={sync.status} waiting={sync.waiting} />
+      </View>
+      <SwitchRow
+        icon="sync-outline"
+        label="Sync"
+        hint="Through your own cloud"
+        isOn={syncEnabled}
+        onChange={sync.setEnabled}
+      />
+      {sync.hasICloud && (
+        <RadioRow
+          icon="cloud-outline"
+          label="iCloud"
+          hint="Between your Apple devices"
+          isChosen={place?.type === "iCloud"}
+          onPress={sync.chooseICloud}
         />
-        {sync.hasICloud && (
-          <RadioRow
-            icon="cloud-outline"
-            label="iCloud"
-            hint="Between your Apple devices"
-            isChosen={place?.type === "iCloud"}
-            onPress={sync.chooseICloud}
-          />
-        )}
-        {sync.hasICloud ? (
-          <RadioRow {...folder} isChosen={place?.type === "folder"} />
-        ) : (
-          <Row {...folder} />
-        )}
-        <SwitchRow
-          icon="images-outline"
-          label="Sync media"
-          hint="Photos, videos and original pages"
-          isOn={syncMedia}
-          onChange={sync.setSyncMedia}
-        />
-        {syncEnabled && (
-          <Row icon="refresh-outline" label="Sync now" trailing={null} onPress={sync.syncNow} />
-        )}
-      </Group>
-    </View>
+      )}
+      {sync.hasICloud ? (
+        <RadioRow {...folder} isChosen={place?.type === "folder"} />
+      ) : (
+        <Row {...folder} />
+      )}
+      <SwitchRow
+        icon="images-outline"
+        label="Sync media"
+        hint="Photos, videos and pages"
+        isOn={syncMedia}
+        onChange={sync.setSyncMedia}
+      />
+      {syncEnabled && (
+        <Row icon="refresh-outline" label="Sync now" trailing={null} onPress={sync.syncNow} />
+      )}
+    </Group>
   );
 }

@@ -38,6 +38,11 @@ export const syncBatches = sqliteTable("sync_batches", {
   holdsPurged: flag("holds_purged"),
 });
 
+/** Batches that this device began to write and did not finish. Half of one may turn up any time. */
+export const syncAttempts = sqliteTable("sync_attempts", {
+  batchId: text("batch_id").primaryKey(),
+});
+
 /** Which records each batch holds. */
 export const syncEntries = sqliteTable(
   "sync_entries",

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 
 import type { Database } from "@/db/database";
-import { syncBatches, syncEntries } from "@/db/schema";
+import { syncAttempts, syncBatches, syncEntries } from "@/db/schema";
 
 import type { RecordKey } from "./queue";
 
@@ -15,8 +15,17 @@ export function listBatches(db: Database): KnownBatch[] {
   return db.select().from(syncBatches).orderBy(syncBatches.id).all();
 }
 
-export function addBatch(db: Database, id: string): void {
-  db.insert(syncBatches).values({ id }).onConflictDoNothing().run();
+export function noteAttempt(db: Database, batchId: string): void {
+  db.insert(syncAttempts).values({ batchId }).run();
+}
+
+export function isFailedAttempt(db: Database, id: string): boolean {
+  return db.select().from(syncAttempts).where(eq(syncAttempts.batchId, id)).get() !== undefined;
+}
+
+export function addBatch(tx: Database, id: string): void {
+  tx.delete(syncAttempts).where(eq(syncAttempts.batchId, id)).run();
+  tx.insert(syncBatches).values({ id }).run();
 }
 
 export function forgetBatch(db: Database, id: string): void {

@@ -74,15 +74,22 @@ export function noteLostMedia(pass: Pass, inStore: ReadonlySet<string>): Promise
   });
 }
 
+async function upload({ library, store }: Pass, path: string): Promise<void> {
+  try {
+    await store.putMedia(path, path);
+    setStored(library.db, [path], true);
+  } catch (error) {
+    // A file can be deleted at any moment, and that is no refusal.
+    if ((await library.files.size(path)) !== null) throw error;
+  }
+}
+
 export function sendMedia(pass: Pass): Promise<void> {
-  const { db, files } = pass.library;
   const giveWay = givingWayToRecords(pass);
   return eachPage(pass, unsentPaths, async (paths) => {
     for (const path of paths) {
       await giveWay();
-      if ((await files.size(path)) === null) continue;
-      await pass.store.putMedia(path, path);
-      setStored(db, [path], true);
+      await upload(pass, path);
     }
   });
 }

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 
-import { forgetBatch, requeueBatch } from "@/db/sync/batches";
+import { forgetBatch, isFailedAttempt, requeueBatch } from "@/db/sync/batches";
 import { applyAll } from "@/services/records/applyAll";
 import { applyRecord } from "@/services/records/applyRecord";
 import { sortedBy } from "@/services/records/order";
@@ -12,11 +12,16 @@ import type { Arrival, Listing } from "./SyncStore";
 /** How long the device that saved a pending item has to fetch it before this one tries. */
 const FETCH_HEAD_START_MS = millisecondsInHour;
 
-export type Reception = "merged" | "incomplete" | "unreadable";
+export type Reception = "merged" | "incomplete" | "unreadable" | "discarded";
 
-async function receiveBatch({ library }: Pass, arrival: Arrival): Promise<Reception> {
+async function receiveBatch({ library, store }: Pass, arrival: Arrival): Promise<Reception> {
   const values = await arrival.read();
+  if (!values && isFailedAttempt(library.db, arrival.id)) {
+    await store.delete(arrival.id);
+    return "discarded";
+  }
   if (!values) return "incomplete";
+
   // Loaded only now, so that a launch with nothing to receive does not pay for the HTML parser.
   const { checkRecord } = await import("@/services/records/checkRecord");
 

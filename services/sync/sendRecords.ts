@@ -1,5 +1,5 @@
 import type { Database } from "@/db/database";
-import { addBatch, listBatches, supersedeEntry } from "@/db/sync/batches";
+import { listBatches, noteAttempt, supersedeEntry } from "@/db/sync/batches";
 import { dequeue, listQueued, type Queued } from "@/db/sync/queue";
 import type { Library } from "@/services/library/library";
 import { readFeedRecord, readItemState } from "@/services/records/readRecords";
@@ -47,8 +47,7 @@ function readFeeds(db: Database, queue: Queued[], items: Sighting[]): Sighting[]
 
 async function sendBatch({ library, store }: Pass, sightings: Sighting[]): Promise<void> {
   const id = nextBatchId(library);
-  // Noted first and with no entries, so that compaction removes what a failed write leaves.
-  addBatch(library.db, id);
+  noteAttempt(library.db, id);
   await store.put({ id, records: sightings.map(({ record }) => record) });
   library.commit([], (tx) => enterBatch(tx, id, sightings));
 }

@@ -44,6 +44,22 @@ test("a refused record stays queued and goes with the next sync", async () => {
   expect(tablet.homeItems()).toEqual([id]);
 });
 
+test("a device removes the half of a batch that it failed to write, and leaves another's", async () => {
+  const { phone, cloud } = createHousehold();
+  phone.addItem();
+  cloud.batches.set("another's", "");
+  const put: SyncStore["put"] = async ({ id }) => {
+    cloud.batches.set(id, "");
+    throw new Error("Killed");
+  };
+  const store = { ...createMemorySyncStore(phone.files, cloud), put };
+  await expect(syncOnce({ library: phone, store }, "quick")).rejects.toThrow("Killed");
+
+  await phone.sync();
+
+  expect([...cloud.batches].filter(([, json]) => json === "")).toEqual([["another's", ""]]);
+});
+
 test("a change made during an upload is sent too", async () => {
   const { phone, tablet, cloud } = createHousehold();
   const id = phone.addItem();

@@ -3,7 +3,7 @@ import type { SyncStore } from "@/services/sync/SyncStore";
 
 /** What the devices that sync together share. */
 export interface MemoryCloud {
-  /** Each batch's records, as JSON. */
+  /** Each batch's records, as JSON. An empty text stands for a half-written batch. */
   batches: Map<string, string>;
   media: Map<string, Uint8Array>;
   /** While true, every write is refused. */

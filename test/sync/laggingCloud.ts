@@ -89,6 +89,11 @@ export function createLaggingCloud(devices: number) {
     deliver,
     deliverAll: (device: number) =>
       onTheWay[device]!.splice(0).forEach((parcel) => land(device, parcel)),
+    /** In the end, a duplicate or a file that outran its own removal reaches every device. */
+    spreadStrays() {
+      const all = copies.flatMap((copy) => [...copy]);
+      for (const copy of copies) for (const [path, bytes] of all) copy.set(path, bytes);
+    },
     isAtRest: () => onTheWay.every((parcels) => parcels.length === 0),
     files: () => copies.flatMap((copy) => [...copy.values()]),
     empty() {

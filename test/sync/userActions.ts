@@ -1,5 +1,4 @@
 import { listFeeds } from "@/db/feeds";
-import { markUntidy } from "@/db/folders";
 import { findJob } from "@/db/jobs";
 import { items } from "@/db/schema";
 import { purge } from "@/db/sync/tombstones";
@@ -29,10 +28,11 @@ export function userActions(device: SimulatedDevice, promises: Promises, pick: n
     if (!findJob(device.db, item.id)) refetchItems(device, [item.id]);
     if (status === "failed") return failFetch(device, item.id);
     const picture = `items/${item.id}/${device.newId()}.jpg`;
-    markUntidy(device.db, `items/${item.id}`);
     device.contents.set(picture, Buffer.from(`content of ${item.id}`));
     const canonicalUrl = item.sourceUrl.replace("short", "a");
     finishFetch(device, item.id, { status, canonicalUrl, text: "A post" }, picture);
+    // A real fetch ends its turn in the folder with a sweep.
+    void device.folders.writeInto(`items/${item.id}`, async () => {});
   }
 
   return {
