@@ -1,15 +1,4 @@
-import {
-  and,
-  count,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  not,
-  notInArray,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, count, eq, inArray, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm";
 
 import { type FeedView, HOME_FEED_ID } from "@/lib/feed";
 import { itemKinds } from "@/lib/item";
@@ -82,14 +71,19 @@ export function videoPage(
   return readPage(db, runsOf({ ...feed, kinds }, access, plays), cursor);
 }
 
-export function countInFeed(db: Database, access: Access, feedId: string): number {
-  return countRun(db, contentsOf(feedId, access));
+export function countInFeed(
+  db: Database,
+  access: Access,
+  id: string,
+  kinds: FeedView["kinds"] = itemKinds,
+): number {
+  const [run] = runsOf({ id, kinds, sortField: "savedAt", sortDir: "asc" }, access);
+  return run ? countRun(db, run) : 0;
 }
 
 export function countHiddenByKinds(db: Database, access: Access, feed: FeedView): number {
-  if (feed.kinds.length === itemKinds.length) return 0;
-  const { source, where, indexed } = contentsOf(feed.id, access);
-  return countRun(db, { source, where: and(notInArray(indexed.kind, [...feed.kinds]), where) });
+  const hidden = itemKinds.filter((kind) => !feed.kinds.includes(kind));
+  return countInFeed(db, access, feed.id, hidden);
 }
 
 /** Thumbnails from the feed's first page, for its cover. */

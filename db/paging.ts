@@ -66,7 +66,8 @@ export function readPage(db: Database, runs: Run[], cursor: Cursor | null, size 
 }
 
 /** Stops one past `limits.shownCount`, so that a count costs no more as the library grows. */
-export function countRun(db: Database, { source, where }: Pick<Run, "source" | "where">): number {
-  const rows = sql`select 1 from ${source} where ${where} limit ${limits.shownCount + 1}`;
+export function countRun(db: Database, { source, where, keys }: Run): number {
+  // The order makes SQLite walk the run's index, and not the whole table.
+  const rows = sql`select 1 from ${source} where ${where} order by ${commaList(keys)} limit ${limits.shownCount + 1}`;
   return db.get<{ count: number }>(sql`select count(*) as count from (${rows})`).count;
 }

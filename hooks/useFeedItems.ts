@@ -30,7 +30,7 @@ export function useFeedItems(feed: FeedView): FeedItems {
     pages: usePages(["feed items", view], (db, access, cursor) =>
       feedPage(db, access, view, cursor),
     ),
-    filteredCount: useLibraryRead(["list", "filtered", id, feed.kinds], (db, access) =>
+    filteredCount: useLibraryRead(["tally", "filtered", id, feed.kinds], (db, access) =>
       countHiddenByKinds(db, access, feed),
     ),
     showsFiltered,

@@ -8,7 +8,7 @@ const MOST_COVERS = 3;
 
 /** What is said of a feed from outside it. While it is locked, that is nothing. */
 export function useFeedSummary(feed: Feed): { hint: string; covers: string[] } {
-  return useLibraryRead(["list", "summary", feed], (db, access) => {
+  return useLibraryRead(["tally", "summary", feed], (db, access) => {
     if (feed.locked && access === "locked") return { hint: "Locked", covers: [] };
     if (feed.localFolderBookmark) return { hint: feed.localFolderName ?? "Folder", covers: [] };
     return {

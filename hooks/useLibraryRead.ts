@@ -6,8 +6,12 @@ import type { Access } from "@/db/visibility";
 import { useAccess } from "./useAccess";
 import { useServices } from "./useServices";
 
-/** An "item" read runs again when that item changes, and a "list" read after any change. */
-export type ReadKey = readonly ["item", id: string, ...unknown[]] | readonly ["list", ...unknown[]];
+/**
+ * An "item" read runs again when that item changes, and a "list" read after any change. A "tally"
+ * costs more, so it follows a burst of changes less closely.
+ */
+export type ReadKey =
+  readonly ["item", id: string, ...unknown[]] | readonly ["list" | "tally", ...unknown[]];
 
 /** Reads during the first render, so there is nothing to wait for, and stays current after it. */
 export function useLibraryRead<Result extends NonNullable<unknown> | null>(

@@ -6,6 +6,7 @@ import type { Library } from "@/services/library/library";
 
 /** An import commits many times a second. Lists need not follow each one. */
 const LIST_REFRESH_MS = 200;
+const TALLY_REFRESH_MS = 1500;
 
 function createClient(): QueryClient {
   return new QueryClient({
@@ -29,6 +30,10 @@ export function useLiveQueryClient({ changes }: Library): QueryClient {
     () => client.invalidateQueries({ queryKey: ["list"] }),
     LIST_REFRESH_MS,
   );
+  const refreshTallies = useThrottledCallback(
+    () => client.invalidateQueries({ queryKey: ["tally"] }),
+    TALLY_REFRESH_MS,
+  );
 
   useEffect(
     () =>
@@ -40,8 +45,9 @@ export function useLiveQueryClient({ changes }: Library): QueryClient {
           predicate: ({ queryKey }) => ids.has(queryKey[1]),
         });
         void refreshLists();
+        void refreshTallies();
       }),
-    [changes, client, refreshLists],
+    [changes, client, refreshLists, refreshTallies],
   );
   return client;
 }

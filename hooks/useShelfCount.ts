@@ -3,7 +3,7 @@ import { countOnShelf, type Shelf } from "@/db/shelves";
 import { useLibraryRead } from "./useLibraryRead";
 
 export function useShelfCount(shelf: Shelf): number {
-  return useLibraryRead(["list", "shelf count", shelf], (db, access) =>
+  return useLibraryRead(["tally", "shelf count", shelf], (db, access) =>
     countOnShelf(db, access, shelf),
   );
 }

@@ -3,7 +3,7 @@ import { largestItemIds, type StorageShare, storageShares } from "@/db/storageUs
 import { useLibraryRead } from "./useLibraryRead";
 
 export function useStorageUse(): { shares: StorageShare[]; largestIds: string[] } {
-  return useLibraryRead(["list", "storage"], (db, access) => ({
+  return useLibraryRead(["tally", "storage"], (db, access) => ({
     shares: storageShares(db, access),
     largestIds: largestItemIds(db, access),
   }));

@@ -55,6 +55,10 @@ export function pluralize(count: number, noun: string): string {
 }
 
 /** A list's count, which stops just past `limits.shownCount`. */
+export function formatListCount(count: number): string {
+  return count > limits.shownCount ? `${limits.shownCount}+` : String(count);
+}
+
 export function formatItemCount(count: number): string {
-  return count > limits.shownCount ? `${limits.shownCount}+ items` : pluralize(count, "item");
+  return count === 1 ? "1 item" : `${formatListCount(count)} items`;
 }

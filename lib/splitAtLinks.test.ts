@@ -10,6 +10,6 @@ test("a link is parted from the punctuation around it", () => {
 
 test("a link with no scheme is shown as written", () => {
   expect(splitAtLinks("WWW.Example.com")).toEqual([
-    { text: "WWW.Example.com", link: "https://www.example.com" },
+    { text: "WWW.Example.com", link: "https://www.example.com/" },
   ]);
 });

@@ -5,7 +5,6 @@ import type { RouteProps } from "@/app/navigation/routes";
 import { FeedPicker } from "@/components/feeds/FeedPicker";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetButtons } from "@/components/ui/SheetButtons";
-import { Text } from "@/components/ui/Text";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useItemFeeds } from "@/hooks/useItemFeeds";
 
@@ -24,9 +23,6 @@ export function MoveItem({ route }: RouteProps<"MoveItem">): ReactNode {
   return (
     <Sheet title="Move to feeds" footer={<SheetButtons label="Move" onPress={move} />}>
       <FeedPicker feedIds={chosen} onChange={setChosen} />
-      <Text variant="hint" tone="muted">
-        An item can be in several feeds. Make new ones in the Library.
-      </Text>
     </Sheet>
   );
 }

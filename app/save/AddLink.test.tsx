@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, tap, type } from "@/test/app";
+import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
 
 const sites = {
@@ -88,5 +88,19 @@ test("a link saved offline waits with no spinner, and is fetched on coming onlin
 
   await phone.setOnline(true);
 
+  await expectCards(["Anemones"]);
+});
+
+test("a feed made in the sheet takes the link", async () => {
+  const phone = createPhone(sites);
+  await phone.launch();
+  await phone.share("https://a.example/");
+
+  await tap("New feed");
+  await type("New feed's name", "Coast");
+  await tap("Create");
+  await tap("Save");
+
+  await switchToFeed("Coast");
   await expectCards(["Anemones"]);
 });

@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme } from "nativewind";
 import { type ReactNode, useEffect } from "react";
 
 import { Themed } from "@/components/ui/Themed";
@@ -15,6 +16,8 @@ export function ChosenAppearance({ children }: { children: ReactNode }): ReactNo
   const scheme = chosen === "system" ? system : chosen;
   const palette = paletteFor(scheme, accent);
 
+  // Keyboards, pickers and prompts follow this.
+  useEffect(() => colorScheme.set(chosen), [chosen]);
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette.page]);
 
   return (

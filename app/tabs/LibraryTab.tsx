@@ -1,39 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { FeedCover } from "@/components/feeds/FeedCover";
-import { shelfLooks } from "@/components/feeds/feedLook";
 import { FeedOrder } from "@/components/feeds/FeedOrder";
+import { ShelfTile } from "@/components/feeds/ShelfTile";
 import { Button } from "@/components/ui/Button";
-import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import type { Feed } from "@/db/feeds";
-import type { Shelf } from "@/db/shelves";
 import { useFeeds } from "@/hooks/useFeeds";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useOpenFeed } from "@/hooks/useOpenFeed";
 import { useOpenFeedEditor } from "@/hooks/useOpenFeedEditor";
-import { useShelfCount } from "@/hooks/useShelfCount";
-import { formatItemCount } from "@/lib/format";
-
-function ShelfRow({ shelf }: { shelf: Shelf }) {
-  const navigation = useNavigation();
-  const count = useShelfCount(shelf);
-  const tone = shelf === "attention" && count > 0 ? "warning" : "accent";
-  return (
-    <Row
-      {...shelfLooks[shelf]}
-      tone={tone}
-      hint={formatItemCount(count)}
-      onPress={() => navigation.navigate("Shelf", { shelf })}
-    />
-  );
-}
 
 function FeedGrid({ feeds }: { feeds: Feed[] }) {
   const open = useOpenFeed();
@@ -88,12 +68,12 @@ export function LibraryTab(): ReactNode {
   );
   return (
     <ScrollScreen header={header} className="gap-8 px-5 pb-24 pt-3">
+      <View className="flex-row gap-2">
+        <ShelfTile shelf="unread" />
+        <ShelfTile shelf="attention" />
+        <ShelfTile shelf="deleted" />
+      </View>
       {isReordering ? <FeedOrder feeds={ownFeeds} /> : <FeedGrid feeds={feeds} />}
-      <Group caption="Across all feeds">
-        <ShelfRow shelf="unread" />
-        <ShelfRow shelf="attention" />
-        <ShelfRow shelf="deleted" />
-      </Group>
     </ScrollScreen>
   );
 }

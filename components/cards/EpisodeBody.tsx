@@ -8,7 +8,7 @@ import { Picture } from "@/components/ui/Picture";
 import type { CardBodyProps } from "./cardBody";
 import { LengthLine } from "./LengthLine";
 
-export function EpisodeBody({ item, excerpt }: CardBodyProps): ReactNode {
+export function EpisodeBody({ item }: CardBodyProps): ReactNode {
   const length = item.durationSec ? `${Math.ceil(item.durationSec / 60)} min listen` : "Episode";
   return (
     <>
@@ -25,7 +25,7 @@ export function EpisodeBody({ item, excerpt }: CardBodyProps): ReactNode {
           className="flex-1"
         />
       </View>
-      {excerpt ?? <SavedText text={item.text} variant="small" tone="muted" numberOfLines={2} />}
+      <SavedText text={item.text} variant="small" tone="muted" numberOfLines={2} />
       <LengthLine item={item} icon="headset-outline" length={length} doneLabel="Played" />
     </>
   );

@@ -11,10 +11,10 @@ import type { ItemKind } from "@/lib/item";
 import type { CardBodyProps } from "./cardBody";
 import { CardFrame } from "./CardFrame";
 import { EpisodeBody } from "./EpisodeBody";
-import { Excerpt } from "./Excerpt";
 import { PageBody } from "./PageBody";
 import { PostBody } from "./PostBody";
 import { ProfileBody } from "./ProfileBody";
+import { ResultBody } from "./ResultBody";
 import { VideoBody } from "./VideoBody";
 
 const bodies: Record<ItemKind, ComponentType<CardBodyProps>> = {
@@ -66,11 +66,7 @@ export const ItemCard = memo(function ItemCard({
     >
       {/* The list reuses cards. The key keeps one item's unfolding or playback from the next. */}
       <Folded key={itemId} warning={item.contentWarning}>
-        <Body
-          item={item}
-          feedId={feedId}
-          excerpt={query ? <Excerpt itemId={itemId} query={query} /> : undefined}
-        />
+        {query ? <ResultBody item={item} query={query} /> : <Body item={item} feedId={feedId} />}
       </Folded>
       <StatusBanner item={item} />
     </CardFrame>

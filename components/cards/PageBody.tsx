@@ -9,7 +9,7 @@ import type { CardBodyProps } from "./cardBody";
 import { LengthLine } from "./LengthLine";
 
 /** An article, or any other link. */
-export function PageBody({ item, excerpt }: CardBodyProps): ReactNode {
+export function PageBody({ item }: CardBodyProps): ReactNode {
   const { isRightToLeft, thumbnailPath, wordCount } = item;
   return (
     <>
@@ -19,15 +19,13 @@ export function PageBody({ item, excerpt }: CardBodyProps): ReactNode {
         variant="headline"
         numberOfLines={4}
       />
-      {excerpt ?? (
-        <SavedText
-          text={item.text}
-          isRightToLeft={isRightToLeft}
-          variant="small"
-          tone="muted"
-          numberOfLines={thumbnailPath ? 2 : 4}
-        />
-      )}
+      <SavedText
+        text={item.text}
+        isRightToLeft={isRightToLeft}
+        variant="small"
+        tone="muted"
+        numberOfLines={thumbnailPath ? 2 : 4}
+      />
       {thumbnailPath !== null && (
         <Picture source={thumbnailPath} className="aspect-[1.8] w-full rounded-3xl bg-inset" />
       )}

@@ -40,11 +40,11 @@ function CutText({ item }: Pick<CardBodyProps, "item">) {
   );
 }
 
-export function PostBody({ item, feedId, excerpt }: CardBodyProps): ReactNode {
+export function PostBody({ item, feedId }: CardBodyProps): ReactNode {
   return (
     <>
       <SavedText text={item.title} variant="headline" numberOfLines={4} />
-      {excerpt ?? <CutText item={item} />}
+      <CutText item={item} />
       <MediaStrip itemId={item.id} feedId={feedId} media={slidesOf(item)} height={232} />
       {item.links?.slice(0, MOST_LINKS).map((link) => (
         <LinkBox key={link.url} link={link} />

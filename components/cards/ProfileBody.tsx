@@ -5,10 +5,10 @@ import { Badge } from "@/components/ui/Badge";
 
 import type { CardBodyProps } from "./cardBody";
 
-export function ProfileBody({ item, excerpt }: CardBodyProps): ReactNode {
+export function ProfileBody({ item }: CardBodyProps): ReactNode {
   return (
     <>
-      {excerpt ?? <SavedText text={item.text} tone="body" numberOfLines={3} />}
+      <SavedText text={item.text} tone="body" numberOfLines={3} />
       <Badge tone="accent" icon="person-outline" label="Profile" />
     </>
   );

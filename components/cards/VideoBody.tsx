@@ -7,11 +7,11 @@ import { SavedText } from "@/components/item/SavedText";
 
 import type { CardBodyProps } from "./cardBody";
 
-export function VideoBody({ item, feedId, excerpt }: CardBodyProps): ReactNode {
+export function VideoBody({ item, feedId }: CardBodyProps): ReactNode {
   return (
     <>
       <SavedText text={item.title} variant="headline" numberOfLines={3} />
-      {excerpt ?? <SavedText text={item.title ? null : item.text} tone="body" numberOfLines={3} />}
+      <SavedText text={item.title ? null : item.text} tone="body" numberOfLines={3} />
       <MediaStrip itemId={item.id} feedId={feedId} media={slidesOf(item)} height={208} />
       <CountChips counts={item.counts} />
     </>

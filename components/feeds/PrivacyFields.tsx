@@ -8,7 +8,7 @@ import { useHasBiometrics } from "@/hooks/useHasBiometrics";
 export function PrivacyFields({ fields, change }: Pick<FeedForm, "fields" | "change">): ReactNode {
   const hasBiometrics = useHasBiometrics();
   return (
-    <Group caption="Privacy" note="A lock hides a feed inside Tuckaway. It does not encrypt it.">
+    <Group caption="Privacy" note="A lock hides a feed. It does not encrypt it.">
       <SwitchRow
         icon="finger-print"
         label="Lock with biometrics"

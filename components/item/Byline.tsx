@@ -15,7 +15,11 @@ export function Byline({ details, time }: { details: string[]; time: number | nu
         {details.join(" · ")}
       </Text>
       {time !== null && (
-        <Text variant="hint" tone="muted">{`${dot}${formatAge(time, now())}`}</Text>
+        <Text
+          variant="hint"
+          tone="muted"
+          className="shrink-0"
+        >{`${dot}${formatAge(time, now())}`}</Text>
       )}
     </View>
   );

@@ -7,16 +7,16 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends TouchableProps {
   icon: IconName;
-  isChosen: boolean;
+  /** With it the chip is a checkbox, and without it a button. */
+  isChosen?: boolean;
 }
 
-/** A checkbox in a chip's shape. */
 export function Chip({ icon, isChosen, ...props }: Props): ReactNode {
   const tone = isChosen ? "accent" : "muted";
   const surface = isChosen ? "border-accent bg-accentTint" : "border-edge bg-control";
   return (
     <Touchable
-      role="checkbox"
+      role={isChosen === undefined ? "button" : "checkbox"}
       aria-checked={isChosen}
       className="min-h-11 max-w-full justify-center py-1"
       {...props}

@@ -1,4 +1,7 @@
+import { readerThemes } from "@/lib/readerPrefs";
+
 import { accents, paletteFor } from "./palette";
+import { readerPaletteFor } from "./readerPalette";
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -35,9 +38,13 @@ const surfacesUnder = {
   onFill: ["accentFill", "dangerFill", "solid", "shade"],
 };
 
-describe.each(["light", "dark"])("in %s", (scheme) => {
+describe.each([
+  ["the app", "light", paletteFor],
+  ["the app", "dark", paletteFor],
+  ...readerThemes.map((theme) => ["the Reader", theme, readerPaletteFor]),
+])("in %s, %s", (_place, theme, paletteOf) => {
   test.each(Object.keys(accents))("all text has a contrast of 4.5 with the %s accent", (accent) => {
-    const palette = paletteFor(scheme, accent);
+    const palette = paletteOf(theme, accent);
 
     const tooFaint = Object.entries(surfacesUnder).flatMap(([text, surfaces]) =>
       surfaces

@@ -22,6 +22,7 @@ exports.hermes = {
       "error",
       { property: "toSorted", message },
       { property: "throwIfAborted", message },
+      { property: "prepare", message: "The phone frees each SQL statement after its first use." },
       { object: "Array", property: "fromAsync", message },
       { object: "Map", property: "groupBy", message },
       { object: "Object", property: "groupBy", message },

@@ -69,7 +69,8 @@ export async function readPlatformLink(
     if (!findings && match.link.isTentative) return null;
     return withFindings(known, findings ?? (await readMetadata(match, address, http)));
   } catch (error) {
-    const status = known.embedUrl || known.deepLink ? "partial" : "failed";
+    // An official player can still play what we could not read.
+    const status = known.embedUrl ? "partial" : "failed";
     return { ...known, status, error: reasonOrRethrow(error) };
   }
 }

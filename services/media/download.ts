@@ -23,9 +23,7 @@ export async function download(
     const fits = await hasRoom(files, Number(response.headers["content-length"]) || 0);
     if (!response.ok || !fits) {
       response.discard();
-      const reason = fits
-        ? `The site would not send a file (HTTP ${response.status}).`
-        : STORAGE_FULL;
+      const reason = fits ? "The site would not send a picture or video." : STORAGE_FULL;
       throw new HttpError(reason, { isTemporary: false, status: response.status });
     }
 
