@@ -100,7 +100,7 @@ test("a link for selected words makes no card and no request", async () => {
   await reportFromEditor("changeSelection", { start: 0, end: 5, text: "Tides" });
 
   await tap("Add link");
-  await type("Link for the selected words", link);
+  await type("Link the selection", link);
   await tap("Add");
 
   expect(screen.queryByRole("link")).toBeNull();

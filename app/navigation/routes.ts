@@ -16,7 +16,8 @@ export type RootRoutes = {
   Settings: undefined;
   Shelf: { shelf: Shelf };
   FeedEditor: { feedId?: string };
-  Compose: { itemId?: string };
+  /** `itemId` is the post to edit. The composer sets `feedId` while it is aimed at a locked feed. */
+  Compose: { itemId?: string; feedId?: string };
 
   Reader: { itemId: string };
   Post: { itemId: string };

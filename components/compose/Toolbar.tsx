@@ -54,7 +54,7 @@ export function Toolbar({ editor, attachments }: Props): ReactNode {
   }
 
   if (isLinking) {
-    const label = selectedText ? "Link for the selected words" : "Link for a card";
+    const label = selectedText ? "Link the selection" : "Link for a card";
     return <LinkField label={label} onAdd={addLink} onClose={closeLinkField} />;
   }
   return (

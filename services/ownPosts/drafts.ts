@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { readCopy } from "@/db/copies";
 import type { Database } from "@/db/database";
 import {
@@ -97,9 +99,11 @@ export async function discardDraft(library: Library, id: string): Promise<void> 
 }
 
 /** Drops the drafts that were emptied, and the edits that were undone. */
-export async function dropIdleDrafts({ db, folders }: Library): Promise<void> {
+export async function dropIdleDrafts({ db, folders, now }: Library): Promise<void> {
   for (const draft of listDrafts(db)) {
-    if (!holdsWork(db, draft)) removeDraft(db, draft.id);
+    // Its first file may still be copying, and must arrive in the feeds that were chosen meanwhile.
+    const mayYetFill = draft.itemId === null && now() - draft.updatedAt < millisecondsInHour;
+    if (!mayYetFill && !holdsWork(db, draft)) removeDraft(db, draft.id);
   }
   await folders.tidy();
 }
