@@ -17,8 +17,8 @@ export function ExportBanner({ outcome }: { outcome: ExportOutcome }): ReactNode
       <Banner
         icon="checkmark-circle"
         tone="success"
-        title={`${pluralize(items, "item")} ${place ? "exported" : "packed"}`}
-        message={place ? `Saved in ${place}` : "The ZIP is kept only where you sent or saved it."}
+        title={place ? "Export finished" : `${pluralize(items, "item")} packed`}
+        message={place ? `Saved in ${place}` : "If you didn't send or save the ZIP, export again."}
       />
       {itemsLackingFiles > 0 && (
         <Banner

@@ -17,8 +17,9 @@ interface Props {
 }
 
 export function FolderChoice({ folders, chosen, onChange }: Props): ReactNode {
+  const isOn = chosen.length > 0;
   const note =
-    folders.length > MOST_LISTED
+    isOn && folders.length > MOST_LISTED
       ? `The ${MOST_LISTED} fullest are listed. The switch takes all.`
       : undefined;
   return (
@@ -27,20 +28,22 @@ export function FolderChoice({ folders, chosen, onChange }: Props): ReactNode {
         icon="folder-open-outline"
         label="Make them feeds"
         hint={`${chosen.length} of ${pluralize(folders.length, "folder")}`}
-        isOn={chosen.length > 0}
-        onChange={(isOn) => onChange(isOn ? folders : [])}
+        isOn={isOn}
+        onChange={() => onChange(isOn ? [] : folders)}
       />
-      <View className="flex-row flex-wrap gap-x-2 px-5 py-3">
-        {folders.slice(0, MOST_LISTED).map((name) => (
-          <Chip
-            key={name}
-            icon="folder-outline"
-            label={name}
-            isChosen={chosen.includes(name)}
-            onPress={() => onChange(toggled(chosen, name))}
-          />
-        ))}
-      </View>
+      {isOn && (
+        <View className="flex-row flex-wrap gap-x-2 px-5 py-3">
+          {folders.slice(0, MOST_LISTED).map((name) => (
+            <Chip
+              key={name}
+              icon="folder-outline"
+              label={name}
+              isChosen={chosen.includes(name)}
+              onPress={() => onChange(toggled(chosen, name))}
+            />
+          ))}
+        </View>
+      )}
     </Group>
   );
 }
