@@ -14,7 +14,7 @@ import { createMemoryFiles } from "./memoryFiles";
 import type { Promises } from "./promises";
 
 /** What befalls a sync at its nth call on a file: a failure, or the user changing something. */
-export interface Mishap {
+interface Mishap {
   atCall: number;
   what: "refusal" | "kill" | (() => void);
 }
