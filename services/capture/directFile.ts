@@ -3,6 +3,7 @@ import type { OpenResponse } from "@/services/http/http";
 
 import type { Capture } from "./capture";
 import { linkCard } from "./linkCard";
+import { unescaped } from "./reading/addresses";
 
 type Head = Pick<OpenResponse, "url" | "headers">;
 
@@ -36,12 +37,7 @@ export function mediaTypeOfName(name: string): MediaType | undefined {
 
 export function fileNameOf({ url, headers }: Head): string | undefined {
   const offered = headers["content-disposition"]?.match(/^.*filename\*?="?(?:utf-8'')?([^";]+)/i);
-  const name = offered?.[1] ?? new URL(url).pathname.replace(/.*\//, "");
-  try {
-    return decodeURIComponent(name) || undefined;
-  } catch {
-    return name;
-  }
+  return unescaped(offered?.[1] ?? new URL(url).pathname.split("/").at(-1)) || undefined;
 }
 
 export function mediaTypeOf(head: Head): MediaType | undefined {

@@ -1,3 +1,4 @@
+import { limits } from "@/lib/limits";
 import { parsePage } from "@/services/html/parsePage";
 import type { Http, OpenResponse } from "@/services/http/http";
 
@@ -8,11 +9,12 @@ import type { Match } from "./matchPlatform";
 import { capturePage, capturePlatformPage } from "./page/capturePage";
 import { readPage } from "./page/readPage";
 import { refreshTarget } from "./page/refresh";
+import { capturePlainText } from "./plainText";
 
 const NOT_A_PAGE = "The link leads to a kind of file that can't be kept.";
 
 /** Servers mislabel pages as text or as bytes, so these are read and then looked at. */
-const mayBePage = /^$|html|^text\/plain|^(text|application)\/xml|octet-stream/i;
+const mayBePage = /^$|html|^text\/(plain|markdown)|^(text|application)\/xml|octet-stream/i;
 const markup = /<(!doctype html|html|head|body|meta|title|div|p|h1|article|script)[\s>]/i;
 const LOOKED_AT = 2048;
 
@@ -25,6 +27,11 @@ function isPage(text: string, contentType: string): boolean {
   const start = text.trimStart().slice(0, LOOKED_AT);
   if (start.includes("\0")) return false;
   return /html/i.test(contentType) || start === "" || markup.test(start);
+}
+
+function isPlainText(text: string, contentType: string): boolean {
+  const isCalledText = /^text\/(plain|markdown)/i.test(contentType);
+  return isCalledText && text.length <= limits.pageMarkupLength && !text.includes("\0");
 }
 
 function otherFile(response: OpenResponse): Capture {
@@ -50,7 +57,11 @@ export async function readResponse(
 
   const html = await response.readText();
   if (ok && html.startsWith("%PDF-")) return captureFile(response, "document");
-  if (ok && !isPage(html, contentType)) return otherFile(response);
+  if (ok && !isPage(html, contentType)) {
+    return isPlainText(html, contentType)
+      ? capturePlainText(html, url, fileNameOf(response))
+      : otherFile(response);
+  }
 
   const parsed = await parsePage(html, url);
   const onwardUrl = ok && refreshTarget(parsed);

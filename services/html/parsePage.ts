@@ -7,6 +7,7 @@ import { yieldToScreen } from "@/lib/yieldToScreen";
 
 import { isInside, textOf } from "./nodes";
 import { createTreeBuilder, type TreeBuilder } from "./treeBuilder";
+import { releaseSwallowedText } from "./unclosedParts";
 import { isJsonLd, skipUnread, UNREAD_START } from "./unreadParts";
 
 type Attributes = Record<string, string>;
@@ -39,7 +40,7 @@ const MAX_OPEN_ELEMENTS = 5000;
 export async function parsePage(html: string, url: string): Promise<ParsedPage> {
   if (hasTooMuchMarkup(html)) throw new PageTooComplexError("This page is too large to save.");
 
-  const builder = createTreeBuilder();
+  const builder = createTreeBuilder(releaseSwallowedText);
   let lengthSinceYield = 0;
   for (let position = 0; position < html.length;) {
     const { chunk, endsInStartTag } = nextChunk(html, position);

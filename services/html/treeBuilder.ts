@@ -21,7 +21,8 @@ function isCode(element: Element | undefined): boolean {
   return element?.name === "script" || element?.name === "style";
 }
 
-export function createTreeBuilder(): TreeBuilder {
+/** `onUnclosed` is told of each element that ends without an end tag of its own. */
+export function createTreeBuilder(onUnclosed?: (element: Element) => void): TreeBuilder {
   const tree = new Document([]);
   const elements: Element[] = [];
   const open: Element[] = [];
@@ -50,9 +51,10 @@ export function createTreeBuilder(): TreeBuilder {
     open.push(element);
   }
 
-  function onclosetag(): void {
+  function onclosetag(_name: string, isImplied: boolean): void {
     endText();
-    open.pop();
+    const element = open.pop();
+    if (element && isImplied) onUnclosed?.(element);
   }
 
   // The parser is far quicker when it need not watch for entities, so they are decoded above.

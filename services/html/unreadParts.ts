@@ -24,7 +24,7 @@ const STOPS = new Map([
 ]);
 
 const CONTENT = names("article blockquote figure");
-const NOTE = /note|callout|admonition/i;
+const NOTE = /note|callout|admonition|ingredients/i;
 const MENU = /menu|nav|footer/i;
 
 const labelOf = ({ attribs }: Element) => `${attribs.class} ${attribs.id}`;

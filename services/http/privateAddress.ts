@@ -30,7 +30,7 @@ function isPrivateIpv4(address: string): boolean {
  */
 function plainHost(url: URL): string {
   const folded = url.hostname.normalize("NFKC").replace(/[\p{Cf}\p{Mn}]/gu, "");
-  return parseWebUrl(`http://${folded}`)?.hostname.replace(/\.+$/, "") ?? "";
+  return parseWebUrl(`http://${folded}`)?.hostname.replace(/(?<!\.)\.+$/, "") ?? "";
 }
 
 /** Judged by the address as written: the phone does not tell us what a name resolves to. */

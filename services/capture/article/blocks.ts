@@ -18,7 +18,7 @@ const PARTS_OF_A_TEXT = names("blockquote dd dl figcaption li ol p ul");
 
 export const isLongText = ({ prose }: Block): boolean => prose >= LONG_TEXT;
 
-export const proseOf = (blocks: Block[]): number =>
+export const totalProse = (blocks: Block[]): number =>
   blocks.reduce((sum, { prose }) => sum + prose, 0);
 
 export function findBlocks(measures: TextMeasures): Block[] {
@@ -58,6 +58,12 @@ export function holdsShareOf(blocks: Block[], share: number): (element: Element)
   for (const { path, prose } of blocks) {
     for (const outer of path) proseIn.set(outer, (proseIn.get(outer) ?? 0) + prose);
   }
-  const needed = proseOf(blocks) * share;
+  const needed = totalProse(blocks) * share;
   return (element) => (proseIn.get(element) ?? 0) >= needed;
+}
+
+/** Makes the test of whether an element holds each of these blocks, with prose or without. */
+export function holdsAllOf(blocks: Block[]): (element: Element) => boolean {
+  const alike = blocks.map((block) => ({ ...block, prose: 1 }));
+  return holdsShareOf(alike, 1);
 }

@@ -14,6 +14,11 @@ function isByline({ attribs }: Element): boolean {
   return label !== undefined && BYLINE.test(label);
 }
 
+function isOfAnotherText(byline: Element): boolean {
+  const nearest = ancestorsOf(byline).slice(0, 4);
+  return nearest.some((outer) => isLabelled(outer, OTHER_WRITERS));
+}
+
 /** The first short text that the page marks as its writer's. It may stand outside the article. */
 export function findByline(elements: Element[]): string | undefined {
   for (const byline of elements.filter(isByline).slice(0, MAX_CANDIDATES)) {
@@ -23,12 +28,7 @@ export function findByline(elements: Element[]): string | undefined {
     );
     const text = textOf(name);
     if (text === "" || text.length > MAX_BYLINE_LENGTH) continue;
-    if (
-      !ancestorsOf(byline)
-        .slice(0, 4)
-        .some((outer) => isLabelled(outer, OTHER_WRITERS))
-    )
-      return text;
+    if (!isOfAnotherText(byline)) return text;
   }
   return undefined;
 }

@@ -4,8 +4,10 @@ import {
   BLOCKS,
   createElement,
   elementsNamed,
+  HEADINGS,
   holds,
   isBlank,
+  isNamed,
   names,
   pathOf,
 } from "@/services/html/nodes";
@@ -17,6 +19,7 @@ import { keptPartsTest } from "./keptParts";
 import type { ArticlePlace } from "./locateArticle";
 import type { TextMeasures } from "./measureText";
 import { copyPicture, isPicture, PICTURE } from "./pictures";
+import { TAKEN_WHOLE } from "./runReadability";
 
 /** Those that the Reader shows, and those by which later steps tell what an element is. */
 const ATTRIBUTES = names("class colspan dir display href id lang rowspan start summary type");
@@ -25,7 +28,7 @@ const LAYOUT_PARTS = names("br h1 p table");
 /** Readability or the sanitiser would drop these, though by now they hold the article. */
 const MADE_PLAIN = names("aside body center footer form head html nav");
 const TABLE_PARTS = names("table tbody td tr");
-const DIVIDERS = names("div section span");
+const DIVIDERS = names("article div section span");
 
 interface Survey {
   place: ArticlePlace;
@@ -37,7 +40,8 @@ interface Survey {
 export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Survey): Element {
   const isKept = keptPartsTest(place, measures);
   const aroundText = new Set(place.text && pathOf(place.text));
-  const aroundBlocks = new Set(place.blocks.flatMap(pathOf));
+  const aroundBlocks = new Set([...place.blocks, ...place.supplements].flatMap(pathOf));
+  const supplements = new Set(place.supplements);
   const layoutTable = layoutTableAround([...aroundText]);
 
   function copy(node: ChildNode, isInWhole: boolean): ChildNode | ChildNode[] {
@@ -47,7 +51,7 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
     if (isPicture(node)) return copyPicture(node, baseUrl) ?? [];
     if (EMBEDS.has(node.name)) return linkToEmbed(node, baseUrl) ?? [];
     if (node.name === "pre") return copyCode(node);
-    if (node.name === "noscript" || node.name === "button") {
+    if (node.name === "noscript" || isControl(node)) {
       return elementsNamed(node, "img").flatMap((image) => copy(image, isInWhole));
     }
 
@@ -64,6 +68,7 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
       return asArticle(children, original === place.text);
     }
     if (layoutTable.has(original)) return createElement("div", {}, children);
+    if (supplements.has(original) && name !== "figure") return asSupplement(original, children);
     const holdsOnlyAPart = aroundBlocks.has(original) && !aroundText.has(original);
     if (holdsOnlyAPart && DIVIDERS.has(name)) return withoutDivider(original, children);
 
@@ -101,6 +106,19 @@ function asArticle(children: ChildNode[], isInnermost: boolean): Element {
     isInnermost ? { class: "article" } : {},
     children,
   );
+}
+
+function asSupplement(original: Element, children: ChildNode[]): Element {
+  const copy = createElement(original.name === "aside" ? "div" : original.name, {}, children);
+  return createElement("div", { [TAKEN_WHOLE]: "" }, [copy]);
+}
+
+/** A button may also be a heading that folds its section, or a word that explains itself. */
+function isControl({ name, parent, prev, next }: Element): boolean {
+  if (name !== "button") return false;
+  const textsBeside = [prev, next].filter((node) => node && !isBlank(node));
+  const isHeading = isNamed(parent, HEADINGS) && textsBeside.length === 0;
+  return !isHeading && textsBeside.filter((node) => node && isText(node)).length < 2;
 }
 
 /** A table with the whole article in one cell only lays out the page. */

@@ -3,7 +3,7 @@ import { cleanHtmlOf, paragraph, prose, storyWith } from "@/test/articles";
 describe("furniture", () => {
   test.each([
     ["a menu", `<nav>${paragraph("Junk")}</nav>`],
-    ["a side bar", `<aside>${paragraph("Junk")}</aside>`],
+    ["a side bar", `<aside class="sidebar">${paragraph("Junk")}</aside>`],
     ["related stories", `<div class="article-related">${paragraph("Junk")}</div>`],
     ["share buttons", '<p class="shareBar">Junk</p>'],
     ["a form", "<form><p>Junk</p><input></form>"],

@@ -20,11 +20,13 @@ interface FoundBody {
   body: Element;
   /** The element of the page in which its text begins. */
   start?: Element;
+  /** The element of the page that holds all its text. */
+  container?: Element;
 }
 
-export async function findBody(page: ParsedPage, headlines: Element[]): Promise<FoundBody> {
+export async function findBody(page: ParsedPage): Promise<FoundBody> {
   const measures = measureText(page.tree);
-  const place = locateArticle(headlines, measures);
+  const place = locateArticle(page.elements, measures);
 
   function tidyCopyOf(region: Element | undefined): Element {
     const copy = copyRegion(region ? [region] : page.tree.children, {
@@ -43,5 +45,9 @@ export async function findBody(page: ParsedPage, headlines: Element[]): Promise<
 
   const chosenProse = measureText(chosen).paragraphs.reduce((sum, { length }) => sum + length, 0);
   const isCut = place.isCertain && chosenProse < place.prose * MIN_KEPT_SHARE;
-  return { body: isCut ? tidyCopyOf(place.text) : chosen, start: place.blocks[0] };
+  return {
+    body: isCut ? tidyCopyOf(place.text) : chosen,
+    start: place.blocks[0],
+    container: place.text,
+  };
 }

@@ -3,9 +3,11 @@ import { isTag, type ChildNode, type Element } from "domhandler";
 import {
   BLOCKS,
   createElement,
+  HEADINGS,
   holds,
   isBlank,
   isInside,
+  isNamed,
   names,
   rewrite,
 } from "@/services/html/nodes";
@@ -29,6 +31,8 @@ export function flatten(body: Element): void {
 function isWrapper(element: Element): boolean {
   const { name } = element;
   if (name === "td" || name === "tr") return !isInside(element, "table");
+  // Readability makes a paragraph of a `<div>` that holds only a heading.
+  if (name === "p") return element.children.some((child) => isNamed(child, HEADINGS));
   const isCustom = name.includes("-");
   return WRAPPERS.has(name) || ((INLINE_WRAPPERS.has(name) || isCustom) && holds(element, BLOCKS));
 }

@@ -1,6 +1,7 @@
-import type { Element } from "domhandler";
+import { isTag, type Element } from "domhandler";
+import { nextElementSibling, prevElementSibling } from "domutils";
 
-import { elementsIn, elementsNamed, HEADINGS, names } from "@/services/html/nodes";
+import { elementsIn, elementsNamed, HEADINGS, names, textOf } from "@/services/html/nodes";
 
 import { isLabelled } from "./labels";
 
@@ -25,11 +26,15 @@ const TRIMMINGS = names(`
   share sharedaddy shares sharing signup skip social sponsor sponsored submitted subscribe
   subscription tags timestamp toolbar tools updated`);
 
-const NOTES = names("admonition callout endnotes footnote footnotes note sidenote tip warning");
+const NOTES = names(
+  "admonition callout endnotes footnote footnotes ingredients note sidenote tip warning",
+);
+const PULL_QUOTES = names("pull pullquote quote");
 const PHOTO_FRAMES = names("modal popup share sharing");
 const WRITER = names("author avatar byline");
 const SUBSTANCE = names("blockquote figure pre table");
 const PHOTO_WIDTH = 400;
+const OPENING_NODES = 6;
 
 /** Whether a browser shows none of the element's text. */
 export function isUnseen({ name, attribs }: Element): boolean {
@@ -39,12 +44,22 @@ export function isUnseen({ name, attribs }: Element): boolean {
   if (attribs.style && HIDING_STYLE.test(attribs.style)) return true;
   if (attribs["aria-hidden"] === "true") return name !== "img";
   // React streams the late parts of a page in hidden blocks "S:0", "S:1"… and then shows them.
-  const isShownLater = attribs.hidden === "until-found" || attribs.id?.startsWith("S:");
+  const isShownLater =
+    attribs.id?.startsWith("S:") || attribs.hidden === "until-found" || attribs.role === "tabpanel";
   return attribs.hidden !== undefined && !isShownLater;
 }
 
 export function isNote(element: Element): boolean {
-  return FURNITURE_TAGS.has(element.name) && isLabelled(element, NOTES);
+  return FURNITURE_TAGS.has(element.name) && (isLabelled(element, NOTES) || isDigression(element));
+}
+
+/** An `<aside>` of plain paragraphs, in the run of the text. */
+function isDigression(element: Element): boolean {
+  if (element.name !== "aside" || prevElementSibling(element)?.name !== "p") return false;
+  const isCalledOtherwise = [FURNITURE, TRIMMINGS, PULL_QUOTES].some((words) =>
+    isLabelled(element, words),
+  );
+  return !isCalledOtherwise && openingOf(element).some(({ name }) => name === "p");
 }
 
 /** Whether the page itself calls this a menu, a side bar, comments or the like. */
@@ -78,9 +93,24 @@ export function showsWriter(element: Element): boolean {
 }
 
 /** Such as the heading "Related work" or its section, with the id "related-work". */
-function isNamedAfterItsText({ name, attribs }: Element): boolean {
+export function isNamedAfterItsText(element: Element): boolean {
+  const { name, attribs } = element;
   if (attribs.id === undefined) return false;
-  return HEADINGS.has(name) || (name === "section" && !attribs.class && !FURNITURE.has(attribs.id));
+  if (HEADINGS.has(name) || name === "dt") return true;
+  if (name === "section" && !attribs.class && !FURNITURE.has(attribs.id)) return true;
+  // "Comments" may be a chapter of a manual, if it stands among others that are named alike.
+  const neighbours = [prevElementSibling(element), nextElementSibling(element)];
+  return isChapter(element) && neighbours.some((other) => other && isChapter(other));
+}
+
+const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, "");
+
+const openingOf = ({ children }: Element) => children.slice(0, OPENING_NODES).filter(isTag);
+
+function isChapter(element: Element): boolean {
+  const { id } = element.attribs;
+  const heading = openingOf(element).find(({ name }) => HEADINGS.has(name));
+  return !!id && !!heading && lettersOf(id) === lettersOf(textOf(heading));
 }
 
 function isSubstance({ name, attribs }: Element): boolean {

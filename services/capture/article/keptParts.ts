@@ -1,6 +1,14 @@
-import { isTag, type Element } from "domhandler";
+import { isTag, isText, type ChildNode, type Element } from "domhandler";
 
-import { ancestorsOf, BLOCKS, HEADINGS, holds, names, pathOf } from "@/services/html/nodes";
+import {
+  ancestorsOf,
+  BLOCKS,
+  HEADINGS,
+  holds,
+  isNamed,
+  names,
+  pathOf,
+} from "@/services/html/nodes";
 
 import { isForScreenReadersOrPrint, isFurniture, isPhotoFrame, isTrimming } from "./furniture";
 import type { ArticlePlace } from "./locateArticle";
@@ -9,10 +17,15 @@ import { PICTURE } from "./pictures";
 
 const MAX_TRIMMING_PROSE = 400;
 const MIN_SENTENCE_LENGTH = 30;
+const MIN_HOVER_CARD_LENGTH = 120;
+const MIN_HOVER_CARD_LINKS = 3;
+const LINK = names("a");
 /** Their labels describe their content, as with a table's column of dates. */
 const ALWAYS_KEPT = names("body html tbody td tfoot th thead tr");
 const STRUCTURED = names("blockquote ol pre table");
 const BOXES = names("article div section ul");
+
+const isWords = (node: ChildNode | null) => !!node && isText(node) && /\p{L}/u.test(node.data);
 
 /** Makes the test of whether an element in or near the article is worth showing to Readability. */
 export function keptPartsTest(
@@ -26,8 +39,16 @@ export function keptPartsTest(
   function isWithinSentence(element: Element, parent: Element): boolean {
     if (BLOCKS.has(element.name)) return false;
     if (HEADINGS.has(parent.name)) return element.attribs.id !== undefined;
+    if (isWords(element.prev) && isWords(element.next) && parent.name === "p") return true;
     const ownShare = element.attribs.href ? 0 : sizeOf(element).own;
     return sizeOf(parent).own - ownShare >= MIN_SENTENCE_LENGTH;
+  }
+
+  /** Headlines that run together inside a line are a card that opens when a name is pointed at. */
+  function isHoverCard(element: Element): boolean {
+    const { all, linked } = sizeOf(element);
+    if (element.name !== "span" || linked < MIN_HOVER_CARD_LENGTH || linked < all) return false;
+    return element.children.filter((child) => isNamed(child, LINK)).length >= MIN_HOVER_CARD_LINKS;
   }
 
   function isAwayFromText(element: Element): boolean {
@@ -45,7 +66,7 @@ export function keptPartsTest(
   return (element) => {
     const { name, parent } = element;
     if (spine.has(element) || ALWAYS_KEPT.has(name)) return true;
-    if (isForScreenReadersOrPrint(element)) return false;
+    if (isForScreenReadersOrPrint(element) || isHoverCard(element)) return false;
     if (parent && isTag(parent)) {
       if (isWithinSentence(element, parent)) return true;
       if (isStray(element, parent)) return false;

@@ -59,5 +59,6 @@ function teasers(lines: Line[], site: string): Line[] {
 function isClosingMatter(line: Line): boolean {
   const { element, text } = line;
   if (holds(element, NEVER_DROPPED)) return false;
-  return text === "" || isNamed(element, HEADINGS) || isLeadIn(line);
+  const isBareHeading = isNamed(element, HEADINGS) && !/[^.]\.$/.test(text);
+  return text === "" || isBareHeading || isLeadIn(line);
 }

@@ -1,8 +1,15 @@
-import { isTag, type Element } from "domhandler";
+import { isTag, isText, type ChildNode, type Element } from "domhandler";
 
 import { siteOf } from "@/lib/links";
-import { paywall } from "@/services/capture/page/notices";
-import { elementsIn, elementsNamed, HEADINGS, names, textOf } from "@/services/html/nodes";
+import { paywall, speaksAs } from "@/services/capture/page/notices";
+import {
+  collapseSpaces,
+  elementsIn,
+  elementsNamed,
+  HEADINGS,
+  names,
+  textOf,
+} from "@/services/html/nodes";
 
 import { weighText } from "./measureText";
 
@@ -20,8 +27,8 @@ const ADVERT_WORDS = names(`
 const PROFILE_LINK =
   /\/\/(?:www\.)?(?:(?:twitter|x|facebook|instagram|patreon)\.com|t\.me)\/[@\w.]+\/?(?:\?|$)/i;
 const PLEA =
-  /^(?:follow|subscribe|sign up|like us|join us)\b|[.!?] (?:follow|subscribe|sign up)\b|\bnewsletter/i;
-const COPYRIGHT = /^\W*(?:©|copyright (?:©|\(c\)|\d{4}))|all rights reserved/i;
+  /^(?:follow|subscribe|sign up|like us|join us)\b|[.!?] (?:follow|subscribe|sign up)\b|\b(?:our|my|this|free) (?:\S+ ){0,3}newsletter/i;
+const COPYRIGHT = /^\W*(?:©|copyright (?:©|\(c\)|\d{4}))|(?:^|[.,|\d] ?)all rights reserved/i;
 const FILE_OR_ANCHOR = /\.(?:pdf|zip|docx?|xlsx?|csv|mp3|jpe?g|png)$|#/i;
 /** What may stand around a teaser's link: a label such as "Read also:", and punctuation. */
 const AROUND_A_TEASER = /^(?:.{0,30}[:：|>»])?[^\p{L}\p{N}]*$/u;
@@ -55,13 +62,18 @@ export function isDateline({ element, text }: Line): boolean {
 /** A copyright notice, a paywall's prompt, or a note of where to follow the writer. */
 export function isSignOff({ element, text }: Line): boolean {
   if (text.length > MAX_SIGN_OFF_LENGTH) return false;
-  if (COPYRIGHT.test(text) || paywall.wording.test(text)) return true;
+  if (COPYRIGHT.test(text) || speaksAs(paywall, text)) return true;
   const links = elementsNamed(element, "a").map(hrefOf);
   if (PLEA.test(text)) return links.length > 0 || text.includes("@");
   const contacts = links.filter((href) => href.startsWith("mailto:") || PROFILE_LINK.test(href));
   const italics = elementsIn(element, ({ name }) => name === "em" || name === "i");
   const isItalic = italics.map(textOf).join("").length > text.length / 2;
   return contacts.length >= (isItalic ? 1 : 2);
+}
+
+function unlinkedText(node: ChildNode): string {
+  if (isText(node)) return node.data;
+  return isTag(node) && node.name !== "a" ? node.children.map(unlinkedText).join("") : "";
 }
 
 /** Nothing but headlines that link to other pages of the same site. */
@@ -74,11 +86,10 @@ export function isTeaser({ element, text }: Line, site: string): boolean {
   }
 
   const headlines = links.map(textOf);
-  const rest = headlines.reduce((left, headline) => left.replace(headline, ""), text);
   const isOwnStory = (href: string) =>
     `.${siteOf(href)}`.endsWith(`.${site}`) && !FILE_OR_ANCHOR.test(href);
   return (
-    AROUND_A_TEASER.test(rest.trim()) &&
+    AROUND_A_TEASER.test(collapseSpaces(unlinkedText(element))) &&
     headlines.some(
       (headline) => weighText(headline) >= MIN_HEADLINE_LENGTH && !headline.includes("://"),
     ) &&

@@ -1,6 +1,7 @@
 import type { Element } from "domhandler";
 
 import { parseWebUrl } from "@/lib/links";
+import { unescaped } from "@/services/capture/reading/addresses";
 import { elementsIn } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
@@ -16,7 +17,7 @@ export function resolveLinks(body: Element, { url, baseUrl }: ParsedPage): void 
     if (!target) return href;
     if (!target.hash || withoutFragment(target.href) !== withoutFragment(url)) return target.href;
     const fragment = target.hash.slice(1);
-    const id = [fragment, decodeFragment(fragment)].find((spelling) => ids.has(spelling));
+    const id = [fragment, unescaped(fragment)].find((spelling) => ids.has(spelling));
     return id ? `#${id}` : target.href;
   }
 
@@ -24,12 +25,4 @@ export function resolveLinks(body: Element, { url, baseUrl }: ParsedPage): void 
 
   const hrefs = new Set(elements.map(({ attribs }) => attribs.href));
   for (const { attribs } of elements) if (!hrefs.has(`#${attribs.id}`)) delete attribs.id;
-}
-
-function decodeFragment(fragment: string): string {
-  try {
-    return decodeURIComponent(fragment);
-  } catch {
-    return fragment;
-  }
 }

@@ -5,27 +5,31 @@ import { ancestorsOf, names } from "@/services/html/nodes";
 import {
   findBlocks,
   findLoneWrappers,
+  holdsAllOf,
   holdsShareOf,
   isLongText,
-  proseOf,
+  totalProse,
   type Block,
 } from "./blocks";
 import { isFurniture } from "./furniture";
 import { isLabelled } from "./labels";
 import type { TextMeasures } from "./measureText";
 import { findParts } from "./splitArticle";
+import { findSupplements } from "./supplements";
 
 /** Roughly where on a page its article is. Readability then finds the exact bounds. */
 export interface ArticlePlace {
   /** The elements in which the article's paragraphs stand. Usually there is one. */
   blocks: Element[];
+  /** Its ingredients, footnotes and photos, which are kept however little prose they have. */
+  supplements: Element[];
   /** Other long texts. One of them may be the real article, so Readability gets to see them. */
   rivals: Element[];
   /** How much prose the blocks hold, counted for less if they seem to be furniture. */
   prose: number;
   /** The page itself calls them an article, and nothing around them furniture. */
   isCertain: boolean;
-  /** The smallest element that holds all the blocks. */
+  /** The smallest element that holds all the blocks and supplements. */
   text?: Element;
   /** The smallest that also holds most of the page's other prose. */
   holder?: Element;
@@ -42,11 +46,12 @@ const HOLDER_SHARE = 0.8;
 /** With less prose, the article may be mostly tables or pictures, and so anywhere on the page. */
 const MIN_PROSE_TO_NARROW = 300;
 
-export function locateArticle(headlines: Element[], measures: TextMeasures): ArticlePlace {
+export function locateArticle(elements: Element[], measures: TextMeasures): ArticlePlace {
+  const headlines = elements.filter(({ name }) => name === "h1");
   const aroundHeadline = new Set(headlines.flatMap(ancestorsOf));
   const allBlocks = findBlocks(measures);
   const core = findCore(allBlocks, aroundHeadline);
-  if (!core) return { blocks: [], rivals: [], prose: 0, isCertain: false };
+  if (!core) return { blocks: [], supplements: [], rivals: [], prose: 0, isCertain: false };
 
   const spine = new Set(core.path);
   const isOutsideFurniture = ({ path }: Block) =>
@@ -55,7 +60,9 @@ export function locateArticle(headlines: Element[], measures: TextMeasures): Art
   const parts = findParts(core.path, blocks, findLoneWrappers(measures), aroundHeadline).filter(
     isOutsideFurniture,
   );
-  const partsProse = proseOf(parts);
+  const supplements = findSupplements(elements, core.path, measures).filter(isOutsideFurniture);
+  const ownParts = [...parts, ...supplements];
+  const partsProse = totalProse(parts);
   const isCertain = core.discount === 1 && isCalledArticle(core.path);
 
   // In doubt, even supposed furniture is a rival if it outweighs the article.
@@ -65,14 +72,17 @@ export function locateArticle(headlines: Element[], measures: TextMeasures): Art
 
   const prose = partsProse * core.discount;
   const holder =
-    prose < MIN_PROSE_TO_NARROW ? undefined : findHolder(core.path, [...parts, ...rivals], blocks);
+    prose < MIN_PROSE_TO_NARROW
+      ? undefined
+      : findHolder(core.path, [...ownParts, ...rivals], blocks);
   const { sizeOf } = measures;
   return {
     blocks: parts.map(({ element }) => element),
+    supplements: supplements.map(({ element }) => element),
     rivals: rivals.map(({ element }) => element),
     prose,
     isCertain,
-    text: core.path.find(holdsShareOf(parts, 1)),
+    text: core.path.find(holdsAllOf(ownParts)),
     holder,
     region: holder && core.path.find((outer) => sizeOf(outer).all > sizeOf(holder).all),
   };
@@ -108,7 +118,7 @@ function findHolder(
   candidates: Block[],
   blocks: Block[],
 ): Element | undefined {
-  const holdsCandidates = holdsShareOf(candidates, 1);
+  const holdsCandidates = holdsAllOf(candidates);
   const holdsMostProse = holdsShareOf(blocks, HOLDER_SHARE);
   return corePath.find((outer) => holdsCandidates(outer) && holdsMostProse(outer));
 }

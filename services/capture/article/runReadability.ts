@@ -4,6 +4,8 @@ import { parseHTML } from "linkedom";
 
 import { BLOCKS, createElement, holds, isBlank, isNamed, names } from "@/services/html/nodes";
 
+import { isNamedAfterItsText } from "./furniture";
+import { namingClassesOf } from "./labels";
 import { PICTURE } from "./pictures";
 
 /** On other elements, such as a heading or a figure, a name like "header" or "media" misleads. */
@@ -13,6 +15,8 @@ const ALWAYS_WHOLE = names("figure img math pre");
 const BREAK = names("br");
 /** With more line breaks, a paragraph or a cell may be a whole article, and must be scored as one. */
 const MAX_BREAKS = 8;
+/** The attribute of a `<div>` that is to be judged as one paragraph without links. */
+export const TAKEN_WHOLE = "data-whole";
 const ORIGINAL = "data-original";
 
 /**
@@ -33,8 +37,7 @@ export function runReadability(region: Element, minLength: number): Element {
     const isWhole = isTakenWhole(node);
     const element = addElement(parent, isWhole && node.name === "div" ? "p" : node.name);
     element.setAttribute(ORIGINAL, `${originals.push(node) - 1}`);
-    for (const name of judgedAttributes(node)) {
-      const value = node.attribs[name];
+    for (const [name, value] of Object.entries(judgedAttributes(node))) {
       if (value) element.setAttribute(name, value);
     }
     if (isWhole) summarise(node, element);
@@ -70,15 +73,17 @@ function isIndentation(text: Text): boolean {
   return isBlank(text) && (isNamed(prev ?? parent, BLOCKS) || isNamed(next ?? parent, BLOCKS));
 }
 
-function judgedAttributes({ name }: Element): string[] {
+function judgedAttributes(element: Element): Record<string, string | undefined> {
+  const { id, href, src, colspan, summary } = element.attribs;
+  if (!JUDGED_BY_NAME.has(element.name)) return { href, src, colspan, summary };
   // The id of a section is mostly made from its heading, such as "related-work".
-  if (JUDGED_BY_NAME.has(name)) return name === "section" ? ["class"] : ["class", "id"];
-  return ["href", "src", "colspan", "summary"];
+  const isChapter = element.name === "section" || isNamedAfterItsText(element);
+  return { class: namingClassesOf(element), id: isChapter ? undefined : id };
 }
 
 function isTakenWhole(element: Element): boolean {
   const { name, children } = element;
-  if (name === "div") return isMarkedLine(element);
+  if (name === "div") return TAKEN_WHOLE in element.attribs || isMarkedLine(element);
   if (!LINES.has(name)) return ALWAYS_WHOLE.has(name);
   return !children.some((child) => holds(child, BLOCKS)) && countBreaks(element) <= MAX_BREAKS;
 }
@@ -97,10 +102,11 @@ function isMarkedLine({ attribs: { dir, id = "" }, children }: Element): boolean
 
 function summarise(original: Element, summary: HTMLElement): void {
   const texts = { plain: "", linked: "" };
+  const countsLinks = !(TAKEN_WHOLE in original.attribs);
   function collect(node: ChildNode, kind: keyof typeof texts): void {
     if (isText(node)) texts[kind] += node.data;
     if (!isTag(node)) return;
-    const leavesPage = node.attribs.href?.startsWith("#") === false;
+    const leavesPage = countsLinks && node.attribs.href?.startsWith("#") === false;
     for (const child of node.children) collect(child, leavesPage ? "linked" : kind);
   }
   collect(original, "plain");

@@ -6,6 +6,7 @@ const IDENTIFIER =
   /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|\b(?=[a-z]*\d)[a-z\d]{16,}|\b(?!20)\d{7,}/g;
 /** Shorter names, such as "image", are shared by different photos. */
 const MIN_TELLING_NAME = 8;
+const LONGEST_NAME = 255;
 
 function fingerprint(url: string): { name: string; identifier?: string } {
   // A resizing service carries the original's address, escaped, inside its own.
@@ -15,7 +16,7 @@ function fingerprint(url: string): { name: string; identifier?: string } {
     .map((part) => FILE_NAME.exec(part)?.[1])
     .find(Boolean);
   return {
-    name: file?.replace(SIZE_MARKS, "") ?? address,
+    name: file?.slice(0, LONGEST_NAME).replace(SIZE_MARKS, "") ?? address,
     identifier: address
       .replace(/[?#].*/, "")
       .match(IDENTIFIER)

@@ -1,9 +1,14 @@
-import type { Element } from "domhandler";
+import { isTag, type Element } from "domhandler";
+
+import { names } from "@/services/html/nodes";
 
 import { isLongText, type Block } from "./blocks";
+import { isLabelled } from "./labels";
 
 /** How far up the blocks of one article may have their common ancestor. */
 const MAX_SPLIT_DEPTH = 6;
+const MIN_SECTION_PROSE = 150;
+const ENTRIES = names("answer entry message post question");
 
 /** The core block, and those in which its article goes on. */
 export function findParts(
@@ -12,11 +17,12 @@ export function findParts(
   loneWrappers: Block[],
   aroundHeadline: Set<Element>,
 ): Block[] {
-  const isTwin = ({ path }: Block) => isSameMake(path, corePath, aroundHeadline);
+  const isTwin = ({ path }: Block) =>
+    isSameMake(path, corePath, aroundHeadline) || isInSameThread(path, corePath, aroundHeadline);
+  const isSection = (block: Block) =>
+    (isLongText(block) || hasSubheading(block)) && isInSameArticle(block.path, corePath);
   return [
-    ...blocks.filter(
-      (block) => isTwin(block) || (isLongText(block) && isInSameArticle(block.path, corePath)),
-    ),
+    ...blocks.filter((block) => isTwin(block) || isSection(block)),
     ...loneWrappers.filter((wrapper) => wrapper.element !== corePath[0] && isTwin(wrapper)),
   ];
 }
@@ -35,6 +41,27 @@ function isSameMake(path: Element[], corePath: Element[], aroundHeadline: Set<El
     branch.every((element) => element.name !== "article" && !aroundHeadline.has(element)) &&
     branch.every((element, level) => makeOf(element) === makeOf(corePath[level]))
   );
+}
+
+/** The posts of a forum, a question with its answers, or a live blog: alike, under one headline. */
+function isInSameThread(
+  path: Element[],
+  corePath: Element[],
+  aroundHeadline: Set<Element>,
+): boolean {
+  const [block, core] = [path[0], corePath[0]];
+  const classes = core?.attribs.class;
+  if (!core || !classes || block?.attribs.class !== classes) return false;
+
+  const headedPartOf = (outers: Element[]) => outers.find((outer) => aroundHeadline.has(outer));
+  const thread = headedPartOf(corePath);
+  if (!thread || thread !== headedPartOf(path)) return false;
+  const entry = corePath.slice(0, corePath.indexOf(thread));
+  return entry.some((outer) => outer.name === "article" || isLabelled(outer, ENTRIES));
+}
+
+function hasSubheading({ element, prose }: Block): boolean {
+  return prose >= MIN_SECTION_PROSE && element.children.find(isTag)?.name === "h2";
 }
 
 /** The tag and the first class. Later classes tend to be variations, such as "drop-cap". */

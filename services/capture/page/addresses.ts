@@ -17,7 +17,7 @@ export function isChosenByQuery(url: URL): boolean {
 
 /** A long number is likely to be an id, whatever its parameter is called. */
 function mayBeChosenByQuery(url: URL): boolean {
-  return isChosenByQuery(url) || /\?.*\d{4}/.test(canonicalUrl(url.href));
+  return isChosenByQuery(url) || /\d{4}/.test(new URL(canonicalUrl(url.href)).search);
 }
 
 export function isHomePage(url: URL): boolean {

@@ -38,6 +38,9 @@ test.each([
   ],
   ["the page's section", "/shore/", "https://example.com/shore/tides"],
   ["the script that serves every story", "/read.php", "https://example.com/read.php?id=12"],
+  ["the script, whatever it calls its number", "/view.php", "https://example.com/view.php?no=1"],
+  ["the book of this chapter", "/read?id=5", "https://example.com/read?id=5&chapter=2"],
+  ["another story", "/hello-world", tides],
   ["an unfilled template", "/undefined", tides],
 ])("a canonical that is %s is ignored", async (_name, claimed, link) => {
   expect((await fetchPage(claiming(claimed), link)).canonicalUrl).toBe(link);

@@ -12,9 +12,11 @@ import { gone, type Notice, parked, paywall } from "./notices";
 import { findObstacle, noticeAt, noticeTitled } from "./obstacles";
 import type { Page } from "./page";
 import { isCutByPaywall } from "./paywall";
+import { shownText } from "./shown";
 import type { PageKind } from "./statement";
 
 const EMPTY = "The page has nothing that could be saved.";
+const NEEDS_BROWSER = "This page only shows in a browser, so just its link was kept.";
 
 /** A wall often carries the tags of the page behind it. Just as often they are its own or the site's. */
 function describesPageBehind(page: Page, obstacle: Notice): boolean {
@@ -33,6 +35,13 @@ function behindObstacle(page: Page, obstacle: Notice, kind?: PageKind): Capture 
   return withFindings(linkCard(page.link.href), { ...contents, error: obstacle.reason });
 }
 
+/** An app's shell may say the same at every address, and shows nothing until its scripts run. */
+function whyBlank({ url, parsed, metadata, article }: Page): string | undefined {
+  if (article || metadata.hasOwnTitle || isHomePage(url)) return undefined;
+  const isApp = parsed.elements.some(({ name }) => name === "script" || name === "noscript");
+  return isApp && shownText(parsed) === "" ? NEEDS_BROWSER : undefined;
+}
+
 /** `kind` is given when the link has told it already. */
 export function capturePage(page: Page, kind?: PageKind): Capture {
   const obstacle = findObstacle(page);
@@ -45,7 +54,7 @@ export function capturePage(page: Page, kind?: PageKind): Capture {
   return withFindings(linkCard(page.url.href), {
     ...contents,
     canonicalUrl: canonicalOf(page),
-    error: isCutByPaywall(page) ? paywall.reason : contents.error,
+    error: isCutByPaywall(page) ? paywall.reason : (contents.error ?? whyBlank(page)),
   });
 }
 

@@ -1,9 +1,9 @@
 import type { Element } from "domhandler";
-import { findAll, textContent } from "domutils";
+import { textContent } from "domutils";
 
 import { parseDate } from "@/lib/parseDate";
 import type { ExtractedArticle } from "@/services/capture/article/extractArticle";
-import { isInside } from "@/services/html/nodes";
+import { ancestorsOf, elementsNamed, isInside } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
 const MONTH = "(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*";
@@ -19,17 +19,24 @@ const isPublishDate = ({ attribs }: Element) =>
   /published/i.test(attribs.itemprop ?? "") || "pubdate" in attribs;
 
 /** One `<time>` among many outside the article may date anything. */
-function markedDate({ tree }: ParsedPage): number | undefined {
-  const dates = findAll(
-    (element) => element.name === "time" || isPublishDate(element),
-    [tree],
-  ).filter((date) => !isInside(date, "aside"));
+function markedDate({ elements }: ParsedPage): number | undefined {
+  const dates = elements
+    .filter((element) => element.name === "time" || isPublishDate(element))
+    .filter((date) => !isInside(date, "aside"));
   const own =
     dates.find(isPublishDate) ??
     dates.find(
       (date) => isInside(date, "article") || (dates.length === 1 && !isInside(date, "footer")),
     );
   return own && (parseDate(own.attribs.datetime ?? own.attribs.content) ?? dayIn(textContent(own)));
+}
+
+/** Whether the headline's own `<article>` shows a date. A "not found" page lists many, of others. */
+export function isHeadlineDated({ elements }: ParsedPage): boolean {
+  const headline = elements.findLast(({ name }) => name === "h1");
+  const article = headline && ancestorsOf(headline).find(({ name }) => name === "article");
+  const dates = article ? elementsNamed(article, "time").length : 0;
+  return dates === 1 || dates === 2;
 }
 
 /** The date of an article whose metadata gives none. */

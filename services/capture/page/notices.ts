@@ -28,12 +28,14 @@ export const challenge: Notice = {
     "(are you|verify(ing)?( that)? you('re| are)|making sure you're) (not )?(a )?(human|robot|bot)",
     "checking your browser.*|verif(ying|ication required)|client challenge|captcha|ddos-guard",
     "pardon our interruption|robot or human|einen moment|un instant|un momento|请稍候|安全验证",
+    "вы не робот|проверка браузера|один момент|环境异常|人机验证|しばらくお待ちください",
   ),
   wording: anywhere(
     "(verify|verifying|confirm|prove|make sure|know)( that)? you('re| are) (not )?(a )?(human|robot|bot)",
     "checking (your browser|if the site connection)|enable javascript and cookies to continue",
     "unusual (traffic|activity) from your|complete the (security check|captcha)",
     "please enable js and disable any ad ?blocker|incapsula incident|press (&|and) hold to confirm",
+    "verifying your browser|click the button below to continue|вы,? (а )?не робот|完成验证后",
   ),
   address: at("captcha|validate", "(show)?captcha|challenge|sorry/index|checkpoint"),
 };
@@ -45,10 +47,14 @@ export const refusal: Notice = {
     "access (to this page has been )?(denied|restricted|blocked)|too many requests",
     "unsupported browser|(not |un)available in your (region|country)",
     "javascript is (required|disabled|not available)|(please )?enable javascript",
+    "ad ?block(er)? detected|age (verification|check|gate)( required)?|verify your age",
+    "zugriff verweigert|accès refusé|acceso denegado|доступ (ограничен|запрещ[её]н)",
+    "访问(被拒绝|受限)|アクセスが拒否されました",
   ),
   wording: anywhere(
     "you (don't|do not) have permission to (access|view)|you('ve| have) been blocked",
     "(not |un)available in (your (region|country|location)|most european countries)",
+    "enable javascript to proceed|you must be (at least |over )?(18|21)[^.]{0,30} to (enter|view)",
   ),
   address: at("blocked", "blocked|access-?denied|unsupported-?browser"),
 };
@@ -80,6 +86,8 @@ export const consent: Notice = {
   wording: anywhere(
     "we(,? and our( \\d+)? partners,?)? use cookies|(site|website) uses cookies",
     "accept (all |our )?cookies|store and/or access information on a device",
+    "wir( und unsere( \\d+)? partner)? (verwenden|nutzen) cookies|utilisons des cookies",
+    "(utilizamos|usamos) cookies|utilizziamo (i )?cookie|gebruiken cookies|мы используем (файлы )?cookie",
   ),
   address: at(
     "consent|guce|cookiewall|myprivacy",
@@ -95,6 +103,7 @@ export const paywall: Notice = {
     "(subscribe|register|sign up|(log|sign) ?in)( now| today)? to (read|unlock) (the (full|rest)|this)",
     "to (continue|keep) reading[^.]{0,30}(subscribe|register|log ?in|sign (in|up))",
     "this (article|story|post|content) is (only )?(available |reserved |exclusive(ly)? )?(for|to) (paid |paying )?(subscribers|members)",
+    "create an? (free )?account to (read the (full|rest)|(continue|keep) reading)",
   ),
   address: at("subscribe", "subscribe|paywall"),
 };
@@ -129,4 +138,23 @@ export const parked: Notice = {
   address: /^(www\.)?(sedo|sedoparking|hugedomains|afternic|dan|forsale\.godaddy)\.com\//i,
 };
 
-export const notices = [challenge, parked, gone, refusal, paywall, login, consent];
+export const outage: Notice = {
+  reason: "The site showed an error in place of this page.",
+  title: whole(
+    "(50\\d:? )?(internal server error|bad gateway|service (temporarily )?unavailable|gateway time-?out)",
+    "(oops[,.!]? )?something went wrong|(application|database) error|welcome to nginx",
+    "(site )?(under|down for) maintenance|maintenance mode|we'll be (right )?back( soon)?",
+  ),
+  wording: anywhere(
+    "error establishing a database connection|a (client|server)-side exception has occurred",
+    "(unavailable|down) for (scheduled )?maintenance",
+  ),
+  address: at("maintenance", "under-?maintenance"),
+};
+
+export const notices = [challenge, parked, outage, gone, refusal, paywall, login, consent];
+
+/** Whether a text uses a notice's wording. An article about walls only quotes it. */
+export function speaksAs({ wording }: Notice, text: string): boolean {
+  return wording.test(text.replaceAll("’", "'").replace(/["“][^"“”]{0,200}["”]/g, ""));
+}

@@ -11,7 +11,7 @@ import {
 } from "@/test/fakes/Fetcher";
 import { html, redirect } from "@/test/fakes/Web";
 
-import { challenge, consent, gone, login, parked, refusal } from "./notices";
+import { challenge, consent, gone, login, outage, parked, refusal } from "./notices";
 
 const link = "https://example.com/tides";
 const prose = articleParagraphs.map((paragraph) => `<p>${paragraph}</p>`).join("");
@@ -44,6 +44,19 @@ describe("a notice in place of the page is neither content nor a title", () => {
       challenge,
     ],
     ["a login form", page({ title: "Sign in to Shorebook · Shorebook" }), login],
+    [
+      "a password field under any title",
+      page({ title: "Hej", body: '<input type="password">' }),
+      login,
+    ],
+    [
+      "a captcha in any language",
+      page({ title: "Chwileczkę", body: '<div class="cf-turnstile"></div>' }),
+      challenge,
+    ],
+    ["a consent form in German", page({ title: "Hallo", body: "Wir verwenden Cookies." }), consent],
+    ["an age check", page({ title: "Age verification" }), refusal],
+    ["a server's error sent as 200", page({ title: "502 Bad Gateway" }), outage],
     ["a soft 404", page({ title: "Oops! That page can’t be found." }), gone],
     [
       "a soft 404 that says so in a heading",
@@ -132,6 +145,12 @@ test.each([200, 403])("a %i wall that carries the page's own tags is partial", a
   });
 });
 
+test("an app's empty shell is not called saved", async () => {
+  const shell = page({ title: "React App", body: '<div></div><script src="/app.js"></script>' });
+
+  expect((await fetchPage(shell)).status).toBe("partial");
+});
+
 describe("a real page is saved", () => {
   const aboutWalls =
     "<p>They say: verify you are human. We use cookies. This domain is for sale.</p>";
@@ -144,6 +163,14 @@ describe("a real page is saved", () => {
     [
       "though it is titled like one, if it is dated",
       articlePage({ title: "Access denied", meta: dated }),
+    ],
+    [
+      "though it is titled like one, if it shows a date",
+      articlePage({ title: "Sign in with Apple", body: "<time>4 May</time>" }),
+    ],
+    [
+      "though it is brief and its header has a login form",
+      page({ title: "Tide map", body: '<header><input type="password"></header>Low at six' }),
     ],
     [
       "though it is titled like one, if it is long",

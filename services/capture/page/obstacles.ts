@@ -2,8 +2,20 @@ import { countWords } from "@/services/capture/article/countWords";
 import type { ExtractedArticle } from "@/services/capture/article/extractArticle";
 
 import { isHomePage, isListing, isPartOfSite } from "./addresses";
+import { noticeByControls } from "./controls";
+import { isHeadlineDated } from "./date";
 import { metaContents } from "./metaTags";
-import { challenge, consent, gone, login, type Notice, notices, paywall, refusal } from "./notices";
+import {
+  challenge,
+  consent,
+  gone,
+  login,
+  type Notice,
+  notices,
+  paywall,
+  refusal,
+  speaksAs,
+} from "./notices";
 import type { Page } from "./page";
 import { shownText } from "./shown";
 import { isMadeOfTeasers } from "./teasers";
@@ -26,18 +38,18 @@ const statusNotices: Record<number, Notice> = {
   999: login,
 };
 
-const plain = (text: string) => text.replaceAll("’", "'");
-
 export function noticeAt(url: URL): Notice | undefined {
   return notices.find(({ address }) => address.test(url.hostname + url.pathname));
 }
 
 export function noticeTitled(...titles: (string | undefined)[]): Notice | undefined {
-  const parts = titles.flatMap((title = "") => [title, ...titleParts(title)]).map(plain);
+  const parts = titles
+    .flatMap((title = "") => [title, ...titleParts(title)])
+    .map((part) => part.replaceAll("’", "'"));
   return notices.find((notice) => parts.some((part) => notice.title.test(part)));
 }
 
-const noticeWorded = (text: string) => notices.find(({ wording }) => wording.test(plain(text)));
+const noticeWorded = (text: string) => notices.find((notice) => speaksAs(notice, text));
 
 function byRedirect({ link, url }: Page): Notice | undefined {
   if (noticeAt(link)) return undefined;
@@ -55,7 +67,8 @@ function byBarePage(page: Page): Notice | undefined {
   const { kind, hasOwnTitle, fileUrl, playerUrl } = page.metadata;
   if (hasOwnTitle && (fileUrl || playerUrl)) return undefined;
   const text = shownText(page.parsed);
-  const worded = countWords(text) < BRIEF_WORDS ? noticeWorded(text) : undefined;
+  const worded =
+    countWords(text) < BRIEF_WORDS ? (noticeWorded(text) ?? noticeByControls(page)) : undefined;
   // Apps and home pages often show little but a cookie banner and a login prompt.
   const mayHaveBanner = isListing(page.url) || (hasOwnTitle && kind !== "article");
   const isBanner = mayHaveBanner && (worded === consent || worded === login);
@@ -66,7 +79,7 @@ function byBarePage(page: Page): Notice | undefined {
 function bearsOutTitle(page: Page, article: ExtractedArticle, titled: Notice): boolean {
   return (
     article.wordCount < ESSAY_WORDS ||
-    titled.wording.test(plain(shownText(page.parsed).slice(0, FIRST_SCREEN_LENGTH))) ||
+    speaksAs(titled, shownText(page.parsed).slice(0, FIRST_SCREEN_LENGTH)) ||
     metaContents(page.parsed, "robots").some((rules) => /noindex/i.test(rules)) ||
     isMadeOfTeasers(page, article.text)
   );
@@ -76,13 +89,16 @@ function bearsOutTitle(page: Page, article: ExtractedArticle, titled: Notice): b
 function byText(page: Page, article: ExtractedArticle): Notice | undefined {
   const { text, wordCount } = article;
   const { kind, postedAt, authorName, hasHeadline } = page.metadata;
+  const isDated = postedAt !== undefined || isHeadlineDated(page.parsed);
   // An author alone proves nothing, as many sites name one on every page.
-  const isSigned = postedAt !== undefined || (kind === "article" && authorName !== undefined);
+  const isSigned = isDated || (kind === "article" && authorName !== undefined);
   const titled = byTitle(page);
   if (titled && !isSigned) return bearsOutTitle(page, article, titled) ? titled : undefined;
 
   const opening = text.slice(0, OPENING_LENGTH);
-  if (wordCount < BRIEF_WORDS) return noticeWorded(isSigned ? opening : text);
+  if (wordCount < BRIEF_WORDS) {
+    return isSigned ? noticeWorded(opening) : (noticeWorded(text) ?? noticeByControls(page));
+  }
   return hasHeadline || wordCount > LONGEST_NOTICE_WORDS ? undefined : noticeWorded(opening);
 }
 

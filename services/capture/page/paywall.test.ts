@@ -1,4 +1,4 @@
-import { articlePage, articleParagraphs, fetchPage } from "@/test/fakes/Fetcher";
+import { articlePage, articleParagraphs, fetchPage, page } from "@/test/fakes/Fetcher";
 
 import { paywall } from "./notices";
 
@@ -23,6 +23,16 @@ describe("a paywall", () => {
     );
 
     expect(capture).toMatchObject({ status: "partial", error: paywall.reason });
+  });
+
+  test.each([
+    ["<p>Subscribe to continue reading.</p>", "partial"],
+    ["<aside><h2>This post is for paying subscribers only</h2></aside>", "partial"],
+    ["<p hidden>Subscribe to continue reading.</p>", "saved"],
+  ])("that ends a long text with %s leaves it %s", async (prompt, status) => {
+    const body = `<article>${prose.repeat(3)}${prompt}</article>`;
+
+    expect((await fetchPage(page({ title: "Tide pools", body }))).status).toBe(status);
   });
 
   test("that an article only quotes is none", async () => {

@@ -1,4 +1,9 @@
-import { paywall } from "./notices";
+import { isTag, type Element } from "domhandler";
+
+import { isUnseen } from "@/services/capture/article/furniture";
+import { textOf } from "@/services/html/nodes";
+
+import { paywall, speaksAs } from "./notices";
 import type { Page } from "./page";
 import { shownText } from "./shown";
 
@@ -6,9 +11,11 @@ import { shownText } from "./shown";
 const PREVIEW_WORDS = 300;
 const ENDING_LENGTH = 300;
 
-/** An article about paywalls quotes their prompts. */
-const hasPrompt = (text: string) =>
-  paywall.wording.test(text.replace(/["“][^"“”]{0,200}["”]/g, ""));
+/** How the text ends on the page, where any prompt that the Reader leaves out still stands. */
+function endingOf(container: Element | undefined): string {
+  const blocks = container?.children.filter((child) => !isTag(child) || !isUnseen(child)) ?? [];
+  return blocks.map(textOf).join(" ").slice(-ENDING_LENGTH);
+}
 
 /** Whether only the start of an article was served, or none of it. */
 export function isCutByPaywall({ parsed, metadata, article }: Page): boolean {
@@ -16,5 +23,6 @@ export function isCutByPaywall({ parsed, metadata, article }: Page): boolean {
   if (!article) return isDeclared;
   const isShort = article.wordCount < PREVIEW_WORDS;
   if (isDeclared && isShort) return true;
-  return hasPrompt(isDeclared || isShort ? shownText(parsed) : article.text.slice(-ENDING_LENGTH));
+  if (speaksAs(paywall, endingOf(article.container))) return true;
+  return (isDeclared || isShort) && speaksAs(paywall, shownText(parsed));
 }
