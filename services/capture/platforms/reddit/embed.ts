@@ -20,7 +20,7 @@ import {
 } from "@/services/capture/reading";
 import type { Http } from "@/services/http/http";
 
-import { contentOf, isDeletedTitle, type PostAddress } from "./post";
+import { contentOf, isDeletedTitle, type PostAddress, postUrlIn } from "./post";
 
 const recordSchema = jsonString(
   shape({ post: shape({ id: text, url: text, type: text, nsfw: flag, created_timestamp: date }) }),
@@ -33,7 +33,7 @@ const typesWithMedia = ["image", "gif", "gallery", "video"];
 
 export async function fromEmbed(http: Http, address: PostAddress): Promise<Findings | null> {
   const page = await fetchEmbed(http, address);
-  const post = readEmbed(page, address.id);
+  const post = readEmbed(page, address);
   if (!post && isDeleted(page)) throw new Unavailable(reasons.deleted);
 
   const record = recordIn(page);
@@ -42,7 +42,7 @@ export async function fromEmbed(http: Http, address: PostAddress): Promise<Findi
 
   // A crosspost has a title and an author of its own, and the original's content.
   const originalPage = await optional(fetchEmbed(http, { id: originalId }));
-  const original = originalPage && readEmbed(originalPage, originalId);
+  const original = originalPage && readEmbed(originalPage, { id: originalId });
   if (!original) return { ...post, error: reasons.noMedia };
   return {
     ...post,
@@ -64,10 +64,13 @@ async function fetchEmbed(http: Http, { id, subreddit = "_" }: PostAddress): Pro
   }
 
   const page = await askUnder(subreddit);
-  const canonical = attributeAt(page, "#canonical-url-updater", "value");
-  const named = canonical?.replace("/user/", "/r/u_").match(/\/r\/([\w.-]+)\/comments\//)?.[1];
+  const named = canonicalIn(page)
+    .replace("/user/", "/r/u_")
+    .match(/\/r\/([\w.-]+)\/comments\//)?.[1];
   return named && named !== subreddit && !titleIn(page) ? askUnder(named) : page;
 }
+
+const canonicalIn = (page: Document) => attributeAt(page, "#canonical-url-updater", "value") ?? "";
 
 const titleIn = (page: Document) => textAt(page, "shreddit-embed-title, h1");
 
@@ -86,7 +89,8 @@ function isDeleted(page: Document): boolean {
   );
 }
 
-function readEmbed(page: Document, id: string): Findings | null {
+function readEmbed(page: Document, address: PostAddress): Findings | null {
+  const { id } = address;
   const record = recordIn(page);
   const title = titleIn(page);
   const isRequested = record?.id === `t3_${id}` || page.querySelector(`#t3_${id}-embed-wrapper`);
@@ -98,6 +102,7 @@ function readEmbed(page: Document, id: string): Findings | null {
   );
   return {
     ...content,
+    canonicalUrl: postUrlIn(canonicalIn(page), address),
     title,
     authorHandle: attributeAt(page, `a[href*="/user/"]${NOT_BY_AUTHOR}`, "href")?.match(
       /\/user\/([\w-]+)/,

@@ -23,7 +23,7 @@ import type { Http } from "@/services/http/http";
 
 import { fromEmbed } from "./embed";
 import { fromPage } from "./page";
-import { isDeletedTitle, type PostAddress, postUrl } from "./post";
+import { isDeletedTitle, type PostAddress, postUrl, postUrlIn, subredditOf } from "./post";
 
 const sharePath = /^\/(r|u|user)\/[\w-]+\/s\/\w+/;
 const postPath =
@@ -32,7 +32,7 @@ const profilePath = /^\/(?:u|user)\/([\w-]+)(?:\/(?:overview|submitted|comments)
 
 const NO_COMMENT = "The post was kept, but not the comment that the link points to.";
 
-const oEmbedSchema = shape({ title: text, author_name: text });
+const oEmbedSchema = shape({ title: text, author_name: text, html: text });
 
 export const reddit: Platform = {
   name: "Reddit",
@@ -54,9 +54,7 @@ export const reddit: Platform = {
 
     const [, section, name, id, comment] = url.pathname.match(postPath) ?? [];
     if (!id) return matchProfile(url);
-    // Posts on a profile are kept in a subreddit named after it.
-    const subreddit = name && (section === "r" ? name : `u_${name}`);
-    const link = postLink({ id: id.toLowerCase(), subreddit });
+    const link = postLink({ id: id.toLowerCase(), subreddit: subredditOf(section, name) });
     return comment ? asCommentLink(link) : link;
   },
 };
@@ -64,7 +62,7 @@ export const reddit: Platform = {
 function postLink(post: PostAddress): PlatformLink {
   return {
     kind: "post",
-    // Many links do not name the subreddit.
+    // Many links do not name the subreddit, so it is taken from the post once that is read.
     canonicalUrl: postUrl({ id: post.id }),
     fetch: (http) =>
       firstFound(
@@ -98,6 +96,7 @@ async function fromOEmbed(http: Http, post: PostAddress): Promise<Findings | nul
   const embed = await getJson(http, address, oEmbedSchema);
   if (!embed?.title || isDeletedTitle(embed.title)) return null;
   return {
+    canonicalUrl: postUrlIn(embed.html ?? "", post),
     title: embed.title,
     authorHandle: embed.author_name,
     error: "Reddit showed only the title of this post.",

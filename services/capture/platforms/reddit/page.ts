@@ -13,7 +13,7 @@ import {
 import { createCookieJar } from "@/services/http/cookies";
 import type { Http } from "@/services/http/http";
 
-import { contentOf, isDeletedTitle, type PostAddress, postUrl } from "./post";
+import { contentOf, isDeletedTitle, type PostAddress, postUrl, postUrlIn } from "./post";
 
 export async function fromPage(http: Http, address: PostAddress): Promise<Findings | null> {
   const url = postUrl(address);
@@ -26,6 +26,7 @@ export async function fromPage(http: Http, address: PostAddress): Promise<Findin
 
   return {
     ...contentOf(post, address.id, toWebUrl(attribute("content-href"))),
+    canonicalUrl: postUrlIn(attribute("permalink") ?? response.url, address),
     title: attribute("post-title"),
     authorHandle: attribute("author"),
     postedAt: parseDate(attribute("created-timestamp")),

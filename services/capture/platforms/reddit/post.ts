@@ -29,6 +29,21 @@ export function postUrl({ id, subreddit }: PostAddress): string {
   return `https://www.reddit.com${subreddit ? `/r/${subreddit}` : ""}/comments/${id}/`;
 }
 
+/** The post's address as Reddit's answer spells it. A link's own subreddit may be missing or wrong. */
+export function postUrlIn(answer: string, { id, subreddit }: PostAddress): string {
+  const links = [...answer.matchAll(/\/(r|user)\/([\w.-]+)\/comments\/([a-z\d]+)/g)];
+  const [, section, name] = links.find((link) => link[3] === id) ?? [];
+  return postUrl({ id, subreddit: subredditOf(section, name) ?? subreddit });
+}
+
+/** Posts on a profile are kept in a subreddit named after it. */
+export function subredditOf(
+  section: string | undefined,
+  name: string | undefined,
+): string | undefined {
+  return name && (section === "r" ? name : `u_${name}`);
+}
+
 export function isDeletedTitle(title = ""): boolean {
   return /^\[ ?(deleted|removed)( by \w+)? ?\]$/i.test(title);
 }

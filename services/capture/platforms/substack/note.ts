@@ -84,11 +84,16 @@ function toFindings(note: Note): Findings {
   const quote = attachments.find((attachment) => attachment.comment?.id)?.comment;
   return {
     ...toPost(note),
+    canonicalUrl: linkOf(note),
     counts: { likes: note.reaction_count, reposts: note.restacks, replies: note.children_count },
-    quotedItem: quote && { ...toPost(quote), sourceUrl: `https://substack.com/note/c-${quote.id}` },
+    quotedItem: quote && { ...toPost(quote), sourceUrl: linkOf(quote) },
     links: attachments.flatMap(toLink),
     error: reasonFor({ noVideo: attachments.some(({ type }) => type === "video") }),
   };
+}
+
+function linkOf({ id, handle }: Note): string {
+  return `https://substack.com${handle ? `/@${handle}` : ""}/note/c-${id}`;
 }
 
 function toPost(note: Note): CapturedPost {

@@ -1,3 +1,5 @@
+import { escapeText } from "entities";
+
 import type { Findings } from "@/services/capture/platforms/platform";
 import {
   audioAt,
@@ -10,7 +12,6 @@ import {
   getJson,
   identifier,
   interactions,
-  joinParagraphs,
   list,
   numeric,
   oneOrMany,
@@ -146,15 +147,19 @@ function publicationOf(post: Post): string | undefined {
     ?.publication?.name;
 }
 
+function withSubtitle({ subtitle, body_html: body }: Post): string | undefined {
+  return body && subtitle ? `<p>${escapeText(subtitle)}</p>${body}` : body;
+}
+
 function toFindings(post: Post, address: string, siteName: string | undefined): Findings {
-  const body = readBody(post.body_html, post.canonical_url ?? address, siteName);
+  const body = readBody(withSubtitle(post), post.canonical_url ?? address, siteName);
   const bylines = post.publishedBylines ?? [];
   const recording = audioAt(post.podcast_url, { durationSec: post.podcast_duration });
   return {
     kind: post.podcast_url ? "episode" : "article",
     canonicalUrl: post.canonical_url,
     title: post.title,
-    text: joinParagraphs([post.subtitle, body.text]),
+    text: body.text ?? post.subtitle,
     authorName: bylines.flatMap(({ name }) => name ?? []).join(", ") || siteName,
     authorHandle: bylines[0]?.handle,
     avatarUrl: bylines[0]?.photo_url,

@@ -157,3 +157,9 @@ test("no damaged field of an article makes the handler throw", async () => {
 test("no damaged field of a note makes the handler throw", async () => {
   expect(await crashesOnDamage(note, fetchNote)).toEqual([]);
 });
+
+test("an article opens with its subtitle", async () => {
+  const findings = await fetchPost({ ...post, subtitle: "Rocks & weed" });
+
+  expect(findings?.article?.cleanHtml).toMatch(/^<p>Rocks &amp; weed<\/p>/);
+});

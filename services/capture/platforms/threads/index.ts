@@ -40,19 +40,11 @@ export const threads: Platform = {
 
     const [, author, code] = path.match(postPath) ?? [];
     if (code) {
-      const address = author
-        ? `${SITE}/@${author.toLowerCase()}/post/${code}`
-        : `${SITE}/t/${code}`;
       return {
         kind: "post",
-        // Some links name no author, and handles change. The code is in every link.
-        canonicalUrl: `${SITE}/t/${code}`,
-        fetch: (http) =>
-          firstFound(
-            () => fromPage(http, address, code),
-            () => fromEmbed(http, address, code),
-            () => postFromTags(http, address, code),
-          ),
+        // Some links name no author, so the author is taken from the post once that is read.
+        canonicalUrl: postUrl(code),
+        fetch: (http) => fetchPost(http, postUrl(code, author), code),
       };
     }
 
@@ -71,6 +63,19 @@ export const threads: Platform = {
     };
   },
 };
+
+function postUrl(code: string, author?: string): string {
+  return author ? `${SITE}/@${author.toLowerCase()}/post/${code}` : `${SITE}/t/${code}`;
+}
+
+async function fetchPost(http: Http, address: string, code: string): Promise<Findings | null> {
+  const post = await firstFound(
+    () => fromPage(http, address, code),
+    () => fromEmbed(http, address, code),
+    () => postFromTags(http, address, code),
+  );
+  return post && { ...post, canonicalUrl: postUrl(code, post.authorHandle) };
+}
 
 async function profileFromPage(
   http: Http,

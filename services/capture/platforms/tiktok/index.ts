@@ -79,6 +79,8 @@ async function fetchPost(http: Http, link: PostLink): Promise<Findings | null> {
   const post = await firstFound(
     () => postFromPage(http, link.id),
     () => fromEmbed(http, link.id),
+    // The bot check comes and goes, so the page gets a second try, under the link's own handle.
+    async () => (link.handle ? postFromPage(http, link.id, link.handle) : null),
     () => postFromOEmbed(http, link),
   );
   // The player stands in whenever the file is not kept.

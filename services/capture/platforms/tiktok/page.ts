@@ -79,9 +79,13 @@ function dataIn(html: string) {
   return read(pageSchema, data)?.__DEFAULT_SCOPE__ ?? {};
 }
 
-export async function postFromPage(http: Http, id: string): Promise<Findings | null> {
+export async function postFromPage(
+  http: Http,
+  id: string,
+  handle?: string,
+): Promise<Findings | null> {
   // A photo post's data is also served only at "/video/".
-  const page = await http.getText(addressOf(undefined, "video", id), asBrowser);
+  const page = await http.getText(addressOf(handle, "video", id), asBrowser);
   const data = dataIn(page.text);
   const detail = data["webapp.video-detail"] ?? data["webapp.reflow.video.detail"];
   const post = detail?.itemInfo?.itemStruct;

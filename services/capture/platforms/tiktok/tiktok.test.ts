@@ -144,3 +144,12 @@ test("no damaged field makes the handler throw", async () => {
   expect(await crashesOnDamage(photos, fetchPost)).toEqual([]);
   expect(await crashesOnDamage(embedded, fetchEmbed)).toEqual([]);
 });
+
+test("a page that met a bot check is tried again under the link's handle", async () => {
+  const findings = await handler.fetch(LINK, {
+    [PAGE]: html("Please wait..."),
+    [LINK]: postPage(photos),
+  });
+
+  expect(findings?.media).toHaveLength(2);
+});

@@ -89,6 +89,7 @@ export async function fromEmbed(http: Http, id: string): Promise<Findings | null
   const quoted = quote?.id_str ? await readPost(http, quote) : undefined;
   return {
     ...own.post,
+    canonicalUrl: linkOf(post),
     counts: { likes: post.favorite_count, replies: post.conversation_count },
     quotedItem: quote && quoted && { ...quoted.post, sourceUrl: linkOf(quote) },
     links: cardOf(post),
@@ -101,8 +102,12 @@ function tokenFor(id: string): string {
   return ((Number(id) / 1e15) * Math.PI).toString(36).replace(/[0.]/g, "");
 }
 
-const linkOf = (post: Post) =>
-  `https://x.com/${post.user?.screen_name ?? "i"}/status/${post.id_str}`;
+/** X goes by the id alone, so "i" can stand for a handle that is not known. */
+export function postUrl(id: string, handle = "i"): string {
+  return `https://x.com/${handle}/status/${id}`;
+}
+
+const linkOf = ({ id_str = "", user }: Post) => postUrl(id_str, user?.screen_name);
 
 async function readPost(http: Http, post: Post): Promise<{ post: CapturedPost; error?: string }> {
   const shownText = withRealLinks(decodeXML(post.text ?? ""), post);

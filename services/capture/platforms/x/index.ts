@@ -19,7 +19,7 @@ import {
 } from "@/services/capture/reading";
 import type { Http } from "@/services/http/http";
 
-import { fromEmbed } from "./embed";
+import { fromEmbed, postUrl } from "./embed";
 
 const HOSTS = ["x.com", "mobile.x.com", "twitter.com", "mobile.twitter.com", "m.twitter.com"];
 const postPath = /^(?:\/i\/web|\/\w+)?\/status(?:es)?\/(\d+)/;
@@ -39,11 +39,10 @@ export const x: Platform = {
 
     const id = url.pathname.match(postPath)?.[1];
     if (id) {
-      // The handle in a post's link may be old or wrong. Only the id counts.
-      const canonicalUrl = `https://x.com/i/status/${id}`;
       return {
         kind: "post",
-        canonicalUrl,
+        // The handle in a link may be old or wrong, so it is taken from the post once that is read.
+        canonicalUrl: postUrl(id),
         fetch: (http) =>
           firstFound(
             () => fromEmbed(http, id),
@@ -72,10 +71,12 @@ async function fromOEmbed(http: Http, id: string): Promise<Findings | null> {
   );
   if (!embed?.url?.endsWith(`/${id}`)) return null;
   const markup = parseFragment(embed.html);
+  const authorHandle = embed.author_url?.split("/").at(-1);
   return {
+    canonicalUrl: postUrl(id, authorHandle),
     text: linesAt(markup, "p"),
     authorName: embed.author_name,
-    authorHandle: embed.author_url?.split("/").at(-1),
+    authorHandle,
     postedAt: parseDate(textAt(markup, "blockquote > a")),
     error: reasons.noMedia,
   };
