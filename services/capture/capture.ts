@@ -38,7 +38,7 @@ export interface CapturedLink {
   imageUrl?: string;
 }
 
-export interface CapturedArticle {
+interface CapturedArticle {
   /** Sanitised, with absolute links. */
   cleanHtml: string;
   wordCount: number;

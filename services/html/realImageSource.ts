@@ -1,5 +1,5 @@
 import { isTag, type Element } from "domhandler";
-import { parseSrcset } from "srcset";
+import { parseSrcset, type SrcSetDefinition } from "srcset";
 
 import { parseWebUrl } from "@/lib/links";
 
@@ -64,13 +64,17 @@ function pictureSources({ parent }: Element): Element[] {
 
 function* fromSrcsets(element: Element): Generator<string> {
   for (const srcset of [...valuesNamed(element, LAZY_SRCSET), element.attribs.srcset]) {
-    if (srcset && srcset.length <= MAX_SRCSET_LENGTH) yield bestSize(srcset);
+    if (srcset) yield bestSize(srcset);
   }
+}
+
+export function sizesIn(srcset: string): SrcSetDefinition[] {
+  return srcset.length <= MAX_SRCSET_LENGTH ? parseSrcset(srcset) : [];
 }
 
 /** The smallest size that is sharp enough, or else the largest. */
 function bestSize(srcset: string): string {
-  const sizes = parseSrcset(srcset)
+  const sizes = sizesIn(srcset)
     .map(({ url, width, density = 1 }) => ({
       url,
       sharpness: width ? width / WANTED_WIDTH : density / WANTED_DENSITY,

@@ -7,7 +7,7 @@ export interface RequestOptions {
   maxBytes?: number;
 }
 
-interface ResponseHead {
+export interface ResponseHead {
   /** The address after redirects. */
   url: string;
   /** Every address on the way, from the first to `url`. */

@@ -51,8 +51,9 @@ export function addLeadPhoto(body: Element, page: ParsedPage, text: Element | un
     (text && photoAbove(text, page, shared)) ?? (opensWithPhoto(body) ? undefined : shared);
   if (!photo) return;
   const { src, alt = "", figure } = photo;
-  if (elementsNamed(body, "img").some(({ attribs }) => seemsSamePhoto(attribs.src ?? "", src)))
+  if (elementsNamed(body, "img").some(({ attribs }) => seemsSamePhoto(attribs.src ?? "", src))) {
     return;
+  }
 
   const parts = [createElement("img", { src, alt })];
   const [caption] = figure ? elementsNamed(figure, "figcaption").map(treeToText) : [];
@@ -75,8 +76,9 @@ function photoAbove(text: Element, page: ParsedPage, shared: Photo | undefined):
   const images = headerOf(text, page.elements).filter(({ name }) => name === "img");
   const photos = images.filter(isWide).flatMap((image) => {
     const branch = pathOf(image).filter((element) => !spine.includes(element));
-    if (branch.some((outer) => isUnseen(outer) || isFurniture(outer) || showsWriter(outer)))
+    if (branch.some((outer) => isUnseen(outer) || isFurniture(outer) || showsWriter(outer))) {
       return [];
+    }
     const src = realImageSource(image, page.baseUrl);
     const figure = branch.find(({ name }) => name === "figure");
     return src && mayBePhoto(src) ? { src, alt: image.attribs.alt, figure } : [];

@@ -5,7 +5,7 @@ import { BLOCKS, HEADINGS } from "@/services/html/nodes";
 import { isUnseen } from "./furniture";
 
 /** Lengths of the visible text in an element. */
-export interface TextSize {
+interface TextSize {
   all: number;
   linked: number;
   /** What is not a link, and is in no block further down. */

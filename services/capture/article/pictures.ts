@@ -60,8 +60,9 @@ export function dropStandIns(body: Element): void {
     if (!isTag(node)) previous = isBlank(node) ? previous : undefined;
     else if (node.name !== "img") node.children.forEach(visit);
     else {
-      if (previous && isSamePhoto(previous.attribs.src ?? "", node.attribs.src ?? ""))
+      if (previous && isSamePhoto(previous.attribs.src ?? "", node.attribs.src ?? "")) {
         standIns.add(previous);
+      }
       previous = node;
     }
   }

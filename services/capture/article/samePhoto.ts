@@ -44,8 +44,9 @@ export function seemsSamePhoto(first: string, second: string): boolean {
   const b = fingerprint(second);
   if (a.identifier && a.identifier === b.identifier) return true;
   const [shorter = "", longer = ""] = [a.name, b.name].sort((x, y) => x.length - y.length);
-  if (shorter === longer)
+  if (shorter === longer) {
     return shorter.length >= MIN_TELLING_NAME || a.identifier === b.identifier;
+  }
   // "harbour-wall-social" is a crop of "harbour-wall", but "harbour-wall-2" is another photo.
   return (
     shorter.length >= MIN_TELLING_NAME &&

@@ -11,7 +11,6 @@ import type { Page } from "./page";
 import type { PageKind } from "./statement";
 
 const NO_TEXT = "The article's text couldn't be read, so only its preview was kept.";
-const NO_RECORDING = "The recording isn't offered as a file.";
 
 function preview({ title, description, authorName, postedAt, imageUrl }: Metadata): Findings {
   return { title, text: description, authorName, postedAt, coverUrl: imageUrl };
@@ -52,7 +51,7 @@ function asPlayable({ metadata }: Page, kind: "video" | "episode"): Findings {
   const isHls = /\.m3u8(\?|$)/.test(fileUrl ?? "") || undefined;
   const embedUrl = playerUrlOf(toEmbedHtml(playerUrl))?.href;
   const isVideo = kind === "video";
-  const whyUnplayable = isVideo ? reasons.noVideo : NO_RECORDING;
+  const whyUnplayable = isVideo ? reasons.noVideo : reasons.noAudio;
   return {
     ...preview(metadata),
     kind,

@@ -1,8 +1,11 @@
-import { isJsonObject, type JsonObject, parseJson } from "@/services/capture/reading/embeddedJson";
+import {
+  isJsonObject,
+  type JsonObject,
+  parseJsonLd,
+} from "@/services/capture/reading/embeddedJson";
 import { date, oneOrMany, read, shape, text } from "@/services/capture/reading/fields";
 import { parseDuration } from "@/services/capture/reading/numbers";
 import { htmlToText } from "@/services/html/htmlToText";
-import { collapseSpaces } from "@/services/html/nodes";
 
 import type { PageKind, Statement } from "./statement";
 
@@ -31,16 +34,9 @@ const subjectSchema = shape({
 
 const objectsIn = (value: unknown) => [value].flat().filter(isJsonObject);
 
-/** Sites leave raw line breaks in strings, and wrap the whole in comments or CDATA. */
-function parseScript(source: string): unknown {
-  const json = collapseSpaces(source).replace(/<!\[CDATA\[|\]\]>/g, "");
-  const end = Math.max(json.lastIndexOf("}"), json.lastIndexOf("]")) + 1;
-  return parseJson(json.slice(json.search(/[{[]/), end));
-}
-
 function entitiesIn(scripts: string[]): JsonObject[] {
   return scripts
-    .flatMap((script) => objectsIn(parseScript(script)))
+    .flatMap((script) => objectsIn(parseJsonLd(script)))
     .flatMap((entity) => [entity, ...objectsIn(entity["@graph"])])
     .flatMap((entity) => [entity, ...objectsIn(entity.mainEntity)]);
 }

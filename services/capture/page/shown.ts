@@ -1,5 +1,4 @@
 import { type AnyNode, hasChildren, isTag, isText } from "domhandler";
-import { findAll } from "domutils";
 
 import { collapseSpaces, names } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
@@ -9,19 +8,20 @@ import { LONGEST_TITLE } from "./title";
 const MOST_HEADINGS = 20;
 const NOT_CONTENT = names("aside footer nav noscript script select style svg template title");
 
-function textOf(node: AnyNode): string {
+function wordsIn(node: AnyNode): string {
   if (isText(node)) return node.data;
   if (!hasChildren(node) || (isTag(node) && NOT_CONTENT.has(node.name))) return "";
-  return node.children.map(textOf).join(" ");
+  return node.children.map(wordsIn).join(" ");
 }
 
 /** What a visitor reads on the page, without its menus. */
 export function shownText({ tree }: ParsedPage): string {
-  return collapseSpaces(textOf(tree));
+  return collapseSpaces(wordsIn(tree));
 }
 
-export function shownHeadings({ tree }: ParsedPage): string[] {
-  return findAll(({ name }) => name === "h1", tree.children)
+export function shownHeadings({ elements }: ParsedPage): string[] {
+  return elements
+    .filter(({ name }) => name === "h1")
     .slice(0, MOST_HEADINGS)
-    .map((heading) => collapseSpaces(textOf(heading)).slice(0, LONGEST_TITLE));
+    .map((heading) => collapseSpaces(wordsIn(heading)).slice(0, LONGEST_TITLE));
 }

@@ -1,5 +1,5 @@
 import type { Element } from "domhandler";
-import { findAll, findOne, textContent } from "domutils";
+import { findOne, textContent } from "domutils";
 
 import { parseWebUrl } from "@/lib/links";
 import { ancestorsOf, names } from "@/services/html/nodes";
@@ -7,7 +7,7 @@ import { ancestorsOf, names } from "@/services/html/nodes";
 import { isSameSite } from "./addresses";
 import type { Page } from "./page";
 
-const HEADINGS = names("h2 h3 h4");
+const SUBHEADINGS = names("h2 h3 h4");
 const BOXES = names("article div li section");
 const FEWEST_TEASERS = 4;
 const LONGEST_TEASER = 1000;
@@ -24,7 +24,8 @@ function leadsToAnotherPage(heading: Element, { url, parsed }: Page): boolean {
 
 /** A teaser is a small box whose heading links to another page of the site. */
 function teaserTexts(page: Page): string[] {
-  const boxes = findAll(({ name }) => HEADINGS.has(name), page.parsed.tree.children)
+  const boxes = page.parsed.elements
+    .filter(({ name }) => SUBHEADINGS.has(name))
     .filter((heading) => leadsToAnotherPage(heading, page))
     .flatMap((heading) => ancestorsOf(heading).find(({ name }) => BOXES.has(name)) ?? []);
   return [...new Set(boxes)]

@@ -12,7 +12,7 @@ import {
   metaTag,
   numeric,
   parseDuration,
-  parseMarkup,
+  parseTags,
   read,
   shape,
   text,
@@ -67,8 +67,9 @@ export const applePodcasts: Platform = {
   name: "Apple Podcasts",
   wallTitle: /^\W*Apple\sPodcasts( - Web Player)?$/,
   match(url) {
-    if (!isHost(url, "podcasts.apple.com", "embed.podcasts.apple.com", "itunes.apple.com"))
+    if (!isHost(url, "podcasts.apple.com", "embed.podcasts.apple.com", "itunes.apple.com")) {
       return null;
+    }
     const [path, country = "us", id] = url.pathname.match(showPath) ?? [];
     if (!id) return null;
 
@@ -143,7 +144,7 @@ async function fromPage(http: Http, address: string): Promise<Findings | null> {
     text: episode.summary,
     authorName: episode.showTitle,
     postedAt: episode.releaseDate,
-    coverUrl: toWebUrl(metaTag(parseMarkup(page.text), "og:image")),
+    coverUrl: toWebUrl(metaTag(parseTags(page.text), "og:image")),
     durationSec: episode.duration,
     media: audioAt(file, { durationSec: episode.duration }),
     error: file ? undefined : NO_AUDIO,

@@ -159,8 +159,9 @@ function postAmong(posts: Post[] | undefined, id: string): Findings | null {
 
 /** A photo post has a `video` too, which is only its background music. */
 function contentsOf({ images, video = {} }: Post): Findings {
-  if (images?.length)
+  if (images?.length) {
     return asGallery(images, ({ url_list, ...size }) => imageAt(url_list?.[0], size));
+  }
   const { play_addr: file, cover, duration, ...size } = video;
   return asVideo(file?.url_list?.[0], {
     ...size,

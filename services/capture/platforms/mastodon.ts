@@ -12,6 +12,7 @@ import {
   joinParagraphs,
   linkTo,
   list,
+  listChoices,
   numeric,
   parseFragment,
   proseOf,
@@ -116,7 +117,7 @@ async function fetchPost(http: Http, { origin, host }: URL, id: string): Promise
   // This line links to the quoted post, for apps that cannot show it.
   if (quoted) removeAll(content, ".quote-inline");
   const prose = proseOf(content);
-  const choices = status.poll?.options?.map(({ title = "" }) => `○ ${title}`).join("\n");
+  const choices = listChoices(status.poll?.options?.map(({ title }) => title));
 
   return {
     ...toPost(status, host),

@@ -79,8 +79,9 @@ export const rednote: Platform = {
   name: "RedNote",
   wallTitle: /^(小红书|rednote)( - .*)?$/i,
   match(url) {
-    if (isHost(url, "xhslink.com", "xhslink.cn", "r.rednote.com"))
+    if (isHost(url, "xhslink.com", "xhslink.cn", "r.rednote.com")) {
       return shortLinkTo(rednote, "post", url);
+    }
     if (!isHost(url, "xiaohongshu.com", "rednote.com")) return null;
     return matchNote(url) ?? matchProfile(url);
   },
@@ -127,7 +128,7 @@ function fromEitherSite(
 /** The state is JavaScript. Outside its strings, `undefined` becomes null and `new Map(…)` a list. */
 function stateIn(html: string): Read<typeof stateSchema> {
   const script = literalAfter(html, "window.__INITIAL_STATE__");
-  const json = script?.replace(/"[^"\\]*(?:\\.[^"\\]*)*"|undefined|new \w+\(|\)/g, (token) => {
+  const json = script?.replace(/"[^"\\]*(?:\\.[^"\\]*)*"?|undefined|new \w+\(|\)/g, (token) => {
     if (token.startsWith('"')) return token;
     if (token === "undefined") return "null";
     return token === ")" ? "]" : "[";

@@ -6,6 +6,7 @@ import {
   findDeep,
   firstFound,
   getJson,
+  getTags,
   isHost,
   jsonScripts,
   list,
@@ -13,10 +14,9 @@ import {
   numeric,
   optional,
   parseDuration,
-  parseMarkup,
   read,
-  redirectingLink,
   shape,
+  shortLinkTo,
   text,
   toSeconds,
   toWebUrl,
@@ -76,7 +76,7 @@ export const spotify: Platform = {
 
 /** A short link may stop at a page that offers the app. oEmbed knows where it leads. */
 async function resolveShortLink(http: Http, url: URL): Promise<string> {
-  const target = await redirectingLink("episode", url, asApp).resolve(http);
+  const target = await shortLinkTo(spotify, "episode", url, asApp).resolve(http);
   if (isHost(new URL(target), "open.spotify.com")) return target;
   return (await getOEmbed(http, url.href))?.iframe_url ?? target;
 }
@@ -119,8 +119,7 @@ async function fromOEmbed(http: Http, url: string): Promise<Findings | null> {
 }
 
 async function fromPage(http: Http, address: string): Promise<Findings | null> {
-  const response = await http.getText(address);
-  const page = parseMarkup(response.text);
+  const page = await getTags(http, address);
   // An item that does not exist can get the front page in its place.
   if (!metaTag(page, "og:url")?.includes(new URL(address).pathname)) return null;
   const descriptions = [metaTag(page, "og:description"), metaTag(page, "description")];

@@ -10,6 +10,7 @@ import {
   joinParagraphs,
   linesAt,
   linkTo,
+  listChoices,
   parseCount,
   parseDuration,
   parseMarkup,
@@ -68,7 +69,7 @@ async function fetchPost(http: Http, name: string, number: string): Promise<Find
   const response = await http.getText(`https://t.me/${name}/${number}?embed=1&mode=tme`);
   const page = parseMarkup(response.text);
   if (page.querySelector(`${POST}_error`)) throw new Unavailable(reasons.deleted);
-  const post = selectAll(page, `${POST}[data-post]`).find((shown) => holds(shown, number));
+  const post = selectAll(page, `${POST}[data-post]`).find((shown) => hasNumber(shown, number));
   if (!post) return null;
 
   const id = post.getAttribute("data-post") ?? "";
@@ -96,7 +97,7 @@ async function fetchPost(http: Http, name: string, number: string): Promise<Find
   };
 }
 
-function holds(post: Element, number: string): boolean {
+function hasNumber(post: Element, number: string): boolean {
   const albumItem = post.querySelector(`${POST}_grouped a[href$="/${number}?single"]`);
   return post.matches(`[data-post$="/${number}"]`) || albumItem !== null;
 }
@@ -124,7 +125,7 @@ function toMedia(element: Element): RemoteMedia[] {
 function pollOf(post: Element): string | undefined {
   const question = textAt(post, `${POST}_poll_question`);
   const choices = selectAll(post, `${POST}_poll_option_text`);
-  return question && [question, ...choices.map((choice) => `○ ${choice.textContent}`)].join("\n");
+  return question && `${question}\n${listChoices(choices.map((choice) => choice.textContent))}`;
 }
 
 function repliedTo(post: Element): CapturedQuote | undefined {

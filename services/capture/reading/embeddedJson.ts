@@ -13,14 +13,24 @@ export function parseJson(source: string | undefined): unknown {
   }
 }
 
-/**
- * The JSON of each script whose opening tag mentions `label`, such as its id or its type. These
- * pages run to megabytes, so no DOM is built.
- */
-export function jsonScripts(html: string, label: string): unknown[] {
+/** Sites leave raw line breaks in its strings, and wrap the whole in comments or CDATA. */
+export function parseJsonLd(source: string): unknown {
+  const json = source.replace(/[\t\n\r]/g, " ").replace(/<!\[CDATA\[|\]\]>/g, "");
+  const end = Math.max(json.lastIndexOf("}"), json.lastIndexOf("]")) + 1;
+  return parseJson(json.slice(json.search(/[{[]/), end));
+}
+
+/** These pages run to megabytes, so no DOM is built. */
+function scriptsLabelled(html: string, label: string): string[] {
   return [...html.matchAll(/<script\b([^<>]*)>(.*?)(?:<\/script|$)/gis)]
     .filter(([, attributes]) => attributes?.includes(label))
-    .map(([, , source]) => parseJson(source))
+    .map(([, , source = ""]) => source);
+}
+
+/** The JSON of each script whose opening tag mentions `label`, such as its id or its type. */
+export function jsonScripts(html: string, label: string): unknown[] {
+  return scriptsLabelled(html, label)
+    .map(parseJson)
     .filter((json) => json !== undefined);
 }
 
@@ -40,10 +50,10 @@ function leadingLiteral(source: string): string | undefined {
 
 /** The source of the object, array or string in `marker = …`, `marker: …` or `marker(…)`. */
 export function literalAfter(source: string, marker: string): string | undefined {
+  const gap = /(?:"?\s*[=:(])?\s*(?=["{[])/y;
   for (let at = source.indexOf(marker); at >= 0; at = source.indexOf(marker, at + 1)) {
-    const rest = source.slice(at + marker.length);
-    const gap = rest.match(/^(?:"?\s*[=:(])?\s*(?=["{[])/)?.[0];
-    if (gap !== undefined) return leadingLiteral(rest.slice(gap.length));
+    gap.lastIndex = at + marker.length;
+    if (gap.test(source)) return leadingLiteral(source.slice(gap.lastIndex));
   }
   return undefined;
 }
@@ -69,7 +79,7 @@ export function findDeep(
 
 /** The page's outermost JSON-LD entity of one of these types. */
 export function findJsonLd(html: string, ...types: string[]): JsonObject | undefined {
-  return findDeep(jsonScripts(html, "application/ld+json"), (entity) =>
+  return findDeep(scriptsLabelled(html, "application/ld+json").map(parseJsonLd), (entity) =>
     types.some((type) => [entity["@type"]].flat().includes(type)),
   );
 }

@@ -1,6 +1,7 @@
 /** What every platform handler reads with. Nothing here knows a particular site. */
 export * from "./addresses";
 export * from "./answers";
+export * from "./articles";
 export * from "./embeddedJson";
 export * from "./fields";
 export * from "./interactions";

@@ -1,8 +1,10 @@
 import type { CapturedLink, RemoteMedia } from "@/services/capture/capture";
 import type { Findings } from "@/services/capture/platforms/platform";
+import { sizesIn } from "@/services/html/realImageSource";
 
 import { toWebUrl } from "./addresses";
 import { urlAt } from "./markup";
+import { best } from "./numbers";
 import { reasonFor } from "./reasons";
 
 type Details = Omit<RemoteMedia, "type" | "remoteUrl">;
@@ -49,6 +51,11 @@ export function mediaOfElement(element: Element): RemoteMedia[] {
   return element.localName === "video"
     ? videoAt(source, { posterUrl: toWebUrl(attribute("poster")) })
     : imageAt(source, { alt: attribute("alt") });
+}
+
+/** The first of the widest pictures in a `srcset`. */
+export function widestIn(srcset: string | null | undefined): string | undefined {
+  return toWebUrl(best(sizesIn(srcset ?? ""), ({ width }) => width)?.url);
 }
 
 export function linkTo(

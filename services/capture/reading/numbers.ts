@@ -23,6 +23,11 @@ export function parseCount(written: string | undefined): number | undefined {
   return Math.round(parseFloat(digits.replace(",", ".")) * multiplier);
 }
 
+/** The count of one thing among tallies such as "335 likes" and "3 comments". */
+export function countNamed(noun: string, tallies: string[] = []): number | undefined {
+  return parseCount(tallies.find((tally) => tally.includes(noun)));
+}
+
 /** The seconds in "1:02:03", "1h2m3s", "PT1H2M3S" or "90". */
 export function parseDuration(written: string | undefined): number | undefined {
   const duration = written?.trim() ?? "";

@@ -41,10 +41,9 @@ export async function fetchProfileTags(
 /** `nameInTitle` captures the name in "og:title". Null if it doesn't match, as on a login page. */
 export function profileInTags(tags: Markup, nameInTitle: RegExp): Findings | null {
   const authorName = metaTag(tags, "og:title")?.match(nameInTitle)?.[1];
-  if (!authorName) return null;
-  return {
-    authorName,
-    text: metaTag(tags, "og:description"),
-    avatarUrl: toWebUrl(metaTag(tags, "og:image")),
-  };
+  return authorName ? { ...bioAndAvatarIn(tags), authorName } : null;
+}
+
+export function bioAndAvatarIn(tags: Markup): Findings {
+  return { text: metaTag(tags, "og:description"), avatarUrl: toWebUrl(metaTag(tags, "og:image")) };
 }

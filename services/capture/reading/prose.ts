@@ -41,3 +41,8 @@ export function proseAt(within: Markup, selector: string): Prose {
 export function joinParagraphs(parts: (string | undefined)[]): string | undefined {
   return parts.filter(Boolean).join("\n\n") || undefined;
 }
+
+/** A poll's choices, one on each line. */
+export function listChoices(choices: (string | null | undefined)[] = []): string {
+  return choices.map((choice) => `○ ${choice ?? ""}`).join("\n");
+}

@@ -8,6 +8,7 @@ export const reasons = {
   noMedia: "Any photos or videos in this post couldn't be reached.",
   someMedia: "Some of the photos or videos aren't offered without a login.",
   noVideo: "The video isn't offered as a file.",
+  noAudio: "The audio isn't offered as a file.",
   noQuote: "The quoted post is no longer available.",
   onlyPreview: "Only this post's preview could be had, so parts of it may be missing.",
   videoGone: "This video was deleted or is no longer public.",
@@ -15,7 +16,7 @@ export const reasons = {
   notEmbeddable: "Its owner doesn't let this video play in other apps.",
 } as const;
 
-/** The first reason that applies, as in `reasonFor({ noVideo: hasPlayer && !file })`. */
+/** Of the reasons that apply, the one listed first above: `reasonFor({ noVideo: hasPlayer && !file })`. */
 export function reasonFor(
   losses: Partial<Record<keyof typeof reasons, boolean>>,
 ): string | undefined {

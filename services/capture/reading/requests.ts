@@ -1,10 +1,11 @@
-import type { Findings, ShortLink } from "@/services/capture/platforms/platform";
+import type { Findings } from "@/services/capture/platforms/platform";
 import { createCookieJar } from "@/services/http/cookies";
-import type { Http, RequestOptions, TextResponse } from "@/services/http/http";
+import type { Http, RequestOptions, ResponseHead } from "@/services/http/http";
 import { HttpError } from "@/services/http/HttpError";
 
 import { parseJson } from "./embeddedJson";
 import { type Field, read } from "./fields";
+import { parseTags } from "./markup";
 
 /** For pages that are served whole only to a desktop browser. */
 export const asBrowser = {
@@ -33,6 +34,11 @@ export async function getJson<T>(
   const headers = { Accept: "application/json", ...options?.headers };
   const response = await http.getText(url, { ...options, headers });
   return read(schema, parseJson(response.text));
+}
+
+/** A page's meta tags, whatever its status. */
+export async function getTags(http: Http, url: string, options?: RequestOptions): Promise<Element> {
+  return parseTags((await http.getText(url, options)).text);
 }
 
 /** For a request that only adds to an item: its failure must not cost the item. */
@@ -78,31 +84,13 @@ export async function combine(...routes: Promise<Findings | null>[]): Promise<Fi
   return Object.fromEntries(fields.filter(([, value]) => value !== undefined));
 }
 
-/** The header with which a visitor sends back the cookies of this response. */
-export function cookiesSetBy(response: TextResponse): Record<string, string> {
+/** The header with which a visitor sends the cookies of this response on to `address`. */
+export function cookiesSetBy(
+  response: ResponseHead,
+  address = response.url,
+): Record<string, string> {
   const jar = createCookieJar();
-  const url = new URL(response.url);
-  jar.keep(url, response.headers["set-cookie"]);
-  const cookies = jar.pairsFor(url).join("; ");
+  jar.keep(new URL(response.url), response.headers["set-cookie"]);
+  const cookies = jar.pairsFor(new URL(address)).join("; ");
   return cookies ? { Cookie: cookies } : {};
-}
-
-/**
- * A short link that is a plain redirect. It resolves to the first address that passes `isItem`, or
- * else to the last. No page is read.
- */
-export function redirectingLink(
-  kind: ShortLink["kind"],
-  url: URL,
-  options?: RequestOptions,
-  isItem: (address: string) => boolean = () => false,
-): ShortLink {
-  return {
-    kind,
-    async resolve(http) {
-      const response = await http.open(url.href, options);
-      response.discard();
-      return response.visited.find(isItem) ?? response.url;
-    },
-  };
 }

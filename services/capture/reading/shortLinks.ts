@@ -3,7 +3,6 @@ import type { Platform, ShortLink } from "@/services/capture/platforms/platform"
 import type { RequestOptions } from "@/services/http/http";
 
 import { toHttps } from "./addresses";
-import { redirectingLink } from "./requests";
 
 /** A platform's short link. It stops at the item's address, which often leads on to a login page. */
 export function shortLinkTo(
@@ -12,10 +11,19 @@ export function shortLinkTo(
   url: URL,
   options?: RequestOptions,
 ): ShortLink {
-  return redirectingLink(kind, new URL(toHttps(url.href)), options, (address) => {
+  function isItem(address: string): boolean {
     const link = platform.match(new URL(address));
     return link !== null && "fetch" in link;
-  });
+  }
+
+  return {
+    kind,
+    async resolve(http) {
+      const response = await http.open(toHttps(url.href), options);
+      response.discard();
+      return response.visited.find(isItem) ?? response.url;
+    },
+  };
 }
 
 /** A link that carries another in its query, such as a platform's "you are leaving" page. */

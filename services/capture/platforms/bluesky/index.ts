@@ -5,9 +5,9 @@ import {
   isHost,
   list,
   reasons,
-  redirectingLink,
   segmentsOf,
   shape,
+  shortLinkTo,
   text,
   webUrl,
   withQuery,
@@ -36,7 +36,7 @@ export const bluesky: Platform = {
   name: "Bluesky",
   wallTitle: /^Bluesky( Social)?$/,
   match(url) {
-    if (isHost(url, "go.bsky.app")) return redirectingLink("post", url);
+    if (isHost(url, "go.bsky.app")) return shortLinkTo(bluesky, "post", url);
     const [first, name, section, key] = segmentsOf(url);
     if (!isHost(url, "bsky.app") || first !== "profile" || !name) return null;
 

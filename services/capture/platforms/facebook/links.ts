@@ -26,8 +26,9 @@ function toVideoLink({ pathname, searchParams }: URL): PostLink | null {
 
 function toStoryLink({ pathname, searchParams }: URL): PostLink | null {
   const [, owner, id] = pathname.match(postPath) ?? [];
-  if (owner && id)
+  if (owner && id) {
     return { type: "post", id, address: `${SITE}/${owner.toLowerCase()}/posts/${id}` };
+  }
   const story = searchParams.get("story_fbid");
   const author = searchParams.get("id");
   if (!story || !author) return null;

@@ -3,9 +3,9 @@ import type { Findings } from "@/services/capture/platforms/platform";
 import {
   asApp,
   asVideo,
+  countNamed,
   imageAt,
   metaTag,
-  parseCount,
   parseTags,
   reasons,
   toWebUrl,
@@ -18,7 +18,7 @@ export const wallTitle =
   /^(Facebook( [-–] log in or sign up)?|Error|Log in or sign up to view|Log in ?to Facebook|Content Not Found|Security Check Required)( \| Facebook)?$/i;
 
 /** "Fern Moss. 1,204 likes · 30 talking about this. " comes before a page's own words. */
-const stockOpening = /^.*?[\d.,]+[KM]? (likes?|followers?)( · [\d.,]+[KM]? [a-z ]+)*\.\s*/;
+const stockOpening = /^.*?\d[KM]? (likes?|followers?)( · [\d.,]+[KM]? [a-z ]+)*\.\s*/;
 const countsPart = /^[\d.,]+[KMB]? (views?|reactions?|comments?|shares?)( ·|$)/;
 
 async function fetchTags(http: Http, address: string) {
@@ -55,18 +55,16 @@ export async function postFromTags(http: Http, link: PostLink): Promise<Findings
 /** "1.2M views · 3K reactions | Low tide | Fern Moss" */
 function readVideoTitle(title: string): Findings {
   const parts = title.replace(/ \| Facebook$/, "").split(" | ");
-  const counts = parts[0]?.match(countsPart) ? parts.shift() : undefined;
+  const tallies = parts[0]?.match(countsPart) ? parts.shift()?.split(" · ") : [];
   const author = parts.length > 1 ? parts.pop() : undefined;
-  const countOf = (noun: string) =>
-    parseCount(counts?.split(" · ").find((part) => part.includes(noun)));
   return {
     authorName: author?.replace(/^By /, ""),
     text: parts.join(" | ") || undefined,
     counts: {
-      views: countOf("view"),
-      likes: countOf("reaction"),
-      replies: countOf("comment"),
-      reposts: countOf("share"),
+      views: countNamed("view", tallies),
+      likes: countNamed("reaction", tallies),
+      replies: countNamed("comment", tallies),
+      reposts: countNamed("share", tallies),
     },
   };
 }

@@ -1,12 +1,9 @@
-import { parseSrcset } from "srcset";
-
 import type { RemoteMedia } from "@/services/capture/capture";
 import type { Findings } from "@/services/capture/platforms/platform";
 import {
   asApp,
   asVideo,
   attributeAt,
-  best,
   count,
   flag,
   imageAt,
@@ -26,10 +23,10 @@ import {
   shape,
   text,
   textAt,
-  toWebUrl,
   urlAt,
   videoAt,
   webUrl,
+  widestIn,
 } from "@/services/capture/reading";
 import type { Http } from "@/services/http/http";
 
@@ -121,10 +118,8 @@ function avatarIn(page: Document, handle: string | undefined): string | undefine
 
 /** Square crops follow the whole picture at the same widths, so the first of the widest is taken. */
 function pictureIn(page: Document): string | undefined {
-  const sizes = parseSrcset(attributeAt(page, ".EmbeddedMediaImage", "srcset") ?? "");
-  return (
-    toWebUrl(best(sizes, (size) => size.width)?.url) ?? urlAt(page, ".EmbeddedMediaImage", "src")
-  );
+  const picture = ".EmbeddedMediaImage";
+  return widestIn(attributeAt(page, picture, "srcset")) ?? urlAt(page, picture, "src");
 }
 
 function slidesIn({ page, data }: Embed): Findings {

@@ -2,9 +2,10 @@ import { type Findings, Unavailable } from "@/services/capture/platforms/platfor
 import {
   asApp,
   asVideo,
+  countNamed,
+  getTags,
   imageAt,
   metaTag,
-  parseCount,
   parseTags,
   reasons,
   toWebUrl,
@@ -39,6 +40,7 @@ export async function postFromTags(
   const [, name, handle] = heading.match(nameAndHandle) ?? [];
   const [, counts, handleInSummary, captionInSummary] =
     metaTag(tags, "og:description")?.match(postSummary) ?? [];
+  const tallies = counts?.split(", ");
   const picture = toWebUrl(metaTag(tags, "og:image"));
   const isVideo = /\/(reel|tv)\//.test(ownAddress) || /(reel|video)$/.test(heading);
   return {
@@ -46,8 +48,8 @@ export async function postFromTags(
     authorName: name || nameInTitle || undefined,
     authorHandle: handle ?? handleInSummary,
     counts: {
-      likes: parseCount(counts?.match(/\S+ likes?/)?.[0]),
-      replies: parseCount(counts?.match(/\S+ comments?/)?.[0]),
+      likes: countNamed("like", tallies),
+      replies: countNamed("comment", tallies),
     },
     ...(isVideo
       ? asVideo(toWebUrl(metaTag(tags, "og:video")), { posterUrl: picture })
@@ -56,7 +58,7 @@ export async function postFromTags(
 }
 
 export async function profileFromTags(http: Http, address: string): Promise<Findings | null> {
-  const tags = parseTags((await http.getText(address, asApp)).text);
+  const tags = await getTags(http, address, asApp);
   const [, name, handle] = metaTag(tags, "og:title")?.match(nameAndHandle) ?? [];
   if (!handle) return null;
   return {

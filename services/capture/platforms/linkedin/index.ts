@@ -6,10 +6,11 @@ import {
   isHost,
   isWithin,
   parseMarkup,
+  profileLink,
   read,
-  reasons,
   shape,
   text,
+  unescaped,
   urlAt,
   webUrl,
 } from "@/services/capture/reading";
@@ -36,8 +37,9 @@ export const linkedin: Platform = {
   wallTitle:
     /^(LinkedIn(: Log In or Sign Up| Login.*)?|(Sign Up|Sign In|Join LinkedIn|Page not found)( \| LinkedIn)?)$/i,
   match(url) {
-    if (isHost(url, "lnkd.in"))
+    if (isHost(url, "lnkd.in")) {
       return { kind: "post", resolve: (http) => resolveShortLink(http, url) };
+    }
     if (!isWithin(url, "linkedin.com")) return null;
 
     const path = url.pathname.replace(/%3A/gi, ":");
@@ -59,13 +61,11 @@ export const linkedin: Platform = {
     const [profile, section, name] = path.match(profilePath) ?? [];
     if (!profile || !name) return null;
     const address = `https://www.linkedin.com${profile}`;
-    const handle = decodeURIComponent(name);
-    return {
-      kind: "profile",
+    return profileLink({
       canonicalUrl: address.toLowerCase(),
-      fetch: (http) =>
-        fetchProfile(http, address, handle, section === "in" ? "Person" : "Organization"),
-    };
+      handle: unescaped(name),
+      fetch: (http) => fetchProfile(http, address, section === "in" ? "Person" : "Organization"),
+    });
   },
 };
 
@@ -77,18 +77,12 @@ async function resolveShortLink(http: Http, url: URL): Promise<string> {
   return hasLeft ? response.url : (urlAt(parseMarkup(response.text), exit, "href") ?? response.url);
 }
 
-async function fetchProfile(
-  http: Http,
-  address: string,
-  handle: string,
-  type: string,
-): Promise<Findings> {
+async function fetchProfile(http: Http, address: string, type: string): Promise<Findings | null> {
   const page = await http.getText(address, asApp);
   const profile = read(profileSchema, findJsonLd(page.text, type));
-  if (!profile?.name) return { authorHandle: handle, error: reasons.onlyHandle };
+  if (!profile?.name) return null;
   return {
     authorName: profile.name,
-    authorHandle: handle,
     avatarUrl: (profile.logo ?? profile.image)?.contentUrl,
     text: profile.description,
   };

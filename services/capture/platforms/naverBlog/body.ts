@@ -1,13 +1,12 @@
 import { siteOf } from "@/lib/links";
-import { countWords } from "@/services/capture/article/countWords";
 import type { RemoteMedia } from "@/services/capture/capture";
 import type { Findings } from "@/services/capture/platforms/platform";
 import {
+  asArticle,
   best,
   getJson,
   jsonString,
   list,
-  mediaOfElement,
   numeric,
   optional,
   type Read,
@@ -21,8 +20,6 @@ import {
   webUrl,
   withQuery,
 } from "@/services/capture/reading";
-import { htmlToText } from "@/services/html/htmlToText";
-import { sanitizeHtml } from "@/services/html/sanitize";
 import type { Http } from "@/services/http/http";
 
 const VIDEO_API = "https://apis.naver.com/rmcnmv/rmcnmv/vod/play/v2.0";
@@ -37,7 +34,6 @@ const filesSchema = shape({
 
 type Settings = NonNullable<Read<typeof moduleSchema>["data"]>;
 
-/** The body holds nothing but the post, so it is kept whole, however short. */
 export async function readBody(http: Http, body: Element, address: string): Promise<Findings> {
   const ownVideos = replacePlayers(body, address).filter(({ vid }) => vid);
   const videos = (await Promise.all(ownVideos.map((video) => fetchVideo(http, video)))).flat();
@@ -45,12 +41,10 @@ export async function readBody(http: Http, body: Element, address: string): Prom
   nameBlocks(body);
   dropSpacers(body);
 
-  const cleanHtml = sanitizeHtml(body.innerHTML);
-  const words = htmlToText(cleanHtml);
+  const { media: pictures = [], ...post } = asArticle(body, "Naver Blog");
   return {
-    text: words || undefined,
-    media: [...selectAll(body, "img").flatMap(mediaOfElement), ...videos],
-    article: { cleanHtml, wordCount: countWords(words), siteName: "Naver Blog" },
+    ...post,
+    media: [...pictures, ...videos],
     error: reasonFor({ noVideo: videos.length < ownVideos.length }),
   };
 }

@@ -7,8 +7,8 @@ import {
   list,
   numeric,
   reasons,
-  redirectingLink,
   shape,
+  shortLinkTo,
   text,
   webUrl,
   withQuery,
@@ -38,8 +38,9 @@ export const pinterest: Platform = {
   name: "Pinterest",
   wallTitle: /^Pinterest( Login| - \p{L}+)?$/u,
   match(url) {
-    if (isHost(url, "pin.it"))
+    if (isHost(url, "pin.it")) {
       return { kind: "post", resolve: (http) => resolveShortLink(http, url) };
+    }
     if (!pinterestHost.test(url.hostname)) return null;
 
     const id = url.pathname.match(pinPath)?.[1];
@@ -69,7 +70,7 @@ export const pinterest: Platform = {
 };
 
 async function resolveShortLink(http: Http, url: URL): Promise<string> {
-  const target = await redirectingLink("post", url).resolve(http);
+  const target = await shortLinkTo(pinterest, "post", url).resolve(http);
   // A link to a pin that is gone ends on the front page.
   if (new URL(target).pathname === "/") throw new Unavailable(reasons.deleted);
   return target;

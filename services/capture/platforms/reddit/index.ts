@@ -1,21 +1,21 @@
 import type { Findings, Platform, PlatformLink } from "@/services/capture/platforms/platform";
 import {
   asBrowser,
+  bioAndAvatarIn,
   filesOnly,
   firstFound,
   getJson,
+  getTags,
   imageAt,
   isHost,
   isWithin,
   metaTag,
   optional,
-  parseMarkup,
+  profileLink,
   read,
-  reasons,
-  redirectingLink,
   shape,
+  shortLinkTo,
   text,
-  toWebUrl,
   webUrl,
   withQuery,
 } from "@/services/capture/reading";
@@ -44,7 +44,7 @@ export const reddit: Platform = {
       return id ? postLink({ id: id.toLowerCase() }) : null;
     }
     if (!isWithin(url, "reddit.com")) return null;
-    if (sharePath.test(url.pathname)) return redirectingLink("post", url);
+    if (sharePath.test(url.pathname)) return shortLinkTo(reddit, "post", url);
 
     const picture = url.pathname === "/media" && read(webUrl, url.searchParams.get("url"));
     if (picture) {
@@ -106,21 +106,15 @@ async function fromOEmbed(http: Http, post: PostAddress): Promise<Findings | nul
 function matchProfile(url: URL): PlatformLink | null {
   const name = url.pathname.match(profilePath)?.[1];
   if (!name) return null;
-  return {
-    kind: "profile",
+  return profileLink({
     canonicalUrl: `https://www.reddit.com/user/${name.toLowerCase()}/`,
+    handle: name,
     fetch: (http) => fetchProfile(http, name),
-  };
+  });
 }
 
-async function fetchProfile(http: Http, name: string): Promise<Findings> {
-  const response = await http.getText(`https://www.reddit.com/user/${name}/`, asBrowser);
-  const page = parseMarkup(response.text);
-  const isShown = metaTag(page, "og:title")?.toLowerCase().includes(`u/${name.toLowerCase()}`);
-  if (!isShown) return { authorHandle: name, error: reasons.onlyHandle };
-  return {
-    authorHandle: name,
-    avatarUrl: toWebUrl(metaTag(page, "og:image")),
-    text: metaTag(page, "og:description"),
-  };
+async function fetchProfile(http: Http, name: string): Promise<Findings | null> {
+  const tags = await getTags(http, `https://www.reddit.com/user/${name}/`, asBrowser);
+  const isShown = metaTag(tags, "og:title")?.toLowerCase().includes(`u/${name.toLowerCase()}`);
+  return isShown ? bioAndAvatarIn(tags) : null;
 }

@@ -2,6 +2,7 @@ import { parseDate } from "@/lib/parseDate";
 import { type Findings, Unavailable } from "@/services/capture/platforms/platform";
 import {
   asBrowser,
+  cookiesSetBy,
   count,
   optional,
   parseMarkup,
@@ -10,14 +11,13 @@ import {
   text,
   toWebUrl,
 } from "@/services/capture/reading";
-import { createCookieJar } from "@/services/http/cookies";
 import type { Http } from "@/services/http/http";
 
 import { contentOf, isDeletedTitle, type PostAddress, postUrl, postUrlIn } from "./post";
 
 export async function fromPage(http: Http, address: PostAddress): Promise<Findings | null> {
   const url = postUrl(address);
-  const headers = { ...asBrowser.headers, Cookie: await visitorCookies(http, url) };
+  const headers = { ...asBrowser.headers, ...(await visitorCookies(http, url)) };
   const response = await http.getText(url, { headers });
   const post = parseMarkup(response.text).querySelector(`shreddit-post[id="t3_${address.id}"]`);
   const attribute = (name: string) => read(text, post?.getAttribute(name));
@@ -39,11 +39,8 @@ export async function fromPage(http: Http, address: PostAddress): Promise<Findin
 }
 
 /** The page is served to visitors who hold the anonymous cookies that the old front page sets. */
-async function visitorCookies(http: Http, url: string): Promise<string> {
+async function visitorCookies(http: Http, url: string): Promise<Record<string, string>> {
   const front = await optional(http.open("https://old.reddit.com/", asBrowser));
-  if (!front) return "";
-  front.discard();
-  const jar = createCookieJar();
-  jar.keep(new URL(front.url), front.headers["set-cookie"]);
-  return jar.pairsFor(new URL(url)).join("; ");
+  front?.discard();
+  return front ? cookiesSetBy(front, url) : {};
 }

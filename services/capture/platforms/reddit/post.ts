@@ -112,8 +112,9 @@ function videoIn(player: Element): RemoteMedia[] {
   const files = packaged?.permutations?.flatMap(({ source }) => (source?.url ? source : []));
   const file = best(files, ({ dimensions }) => dimensions?.height);
   const posterUrl = read(webUrl, player.getAttribute("poster"));
-  if (file)
+  if (file) {
     return videoAt(file.url, { posterUrl, durationSec: packaged?.duration, ...file.dimensions });
+  }
 
   // Until Reddit has packaged a video, only its stream has sound.
   const stream = read(webUrl, player.getAttribute("src"));

@@ -1,24 +1,20 @@
 import render from "dom-serializer";
 
 import { parseWebUrl } from "@/lib/links";
-import { countWords } from "@/services/capture/article/countWords";
 import { linkToEmbed } from "@/services/capture/article/embeds";
 import type { Findings } from "@/services/capture/platforms/platform";
 import {
-  mediaOfElement,
+  asArticle,
   parseFragment,
   reasonFor,
   removeAll,
   selectAll,
 } from "@/services/capture/reading";
-import { htmlToText } from "@/services/html/htmlToText";
 import { createElement } from "@/services/html/nodes";
-import { sanitizeHtml } from "@/services/html/sanitize";
 
 const FURNITURE = `button, form, .button-wrapper, .captioned-button-wrap, .image-link-expand,
   [class^="subscription-widget"], .embedded-post-header img, .embedded-post-cta, .embedded-post-meta`;
 
-/** A post's body needs no search for the article in it, so it is kept whole, however short. */
 export function readBody(
   html: string | undefined,
   address: string,
@@ -38,14 +34,7 @@ export function readBody(
     link.setAttribute("href", parseWebUrl(link.getAttribute("href") ?? "", address)?.href ?? "");
   }
 
-  const cleanHtml = sanitizeHtml(body.innerHTML);
-  const words = htmlToText(cleanHtml);
-  const media = selectAll(body, "img").flatMap(mediaOfElement);
-  if (!words && media.length === 0) return {};
-  return {
-    text: words,
-    media,
-    article: { cleanHtml, wordCount: countWords(words), siteName },
-    error: reasonFor({ noVideo: hasOwnVideo }),
-  };
+  const post = asArticle(body, siteName);
+  if (!post.text && !post.media?.length) return {};
+  return { ...post, error: reasonFor({ noVideo: hasOwnVideo }) };
 }

@@ -16,8 +16,9 @@ export const substack: Platform = {
   match(url) {
     const isSubstack = isWithin(url, "substack.com");
     const [, publication, slug] = url.pathname.match(postPath) ?? [];
-    if (!slug)
+    if (!slug) {
       return isSubstack ? (matchPostById(url) ?? matchNote(url) ?? matchProfile(url)) : null;
+    }
 
     const origin = isSubstack
       ? `https://${publication ? `${publication}.substack.com` : url.host}`

@@ -114,12 +114,13 @@ function toLink({
   postSelection,
   linkMetadata: link,
 }: Read<typeof attachmentSchema>): CapturedLink[] {
-  if (link)
+  if (link) {
     return linkTo(link.url, {
       title: link.title,
       description: link.description,
       imageUrl: link.image,
     });
+  }
   return linkTo(post?.canonical_url, {
     title: post?.title,
     description: postSelection?.text ?? post?.subtitle,

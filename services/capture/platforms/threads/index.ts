@@ -7,8 +7,8 @@ import {
   jsonScripts,
   list,
   read,
-  redirectingLink,
   shape,
+  shortLinkTo,
   text,
   webUrl,
 } from "@/services/capture/reading";
@@ -36,7 +36,7 @@ export const threads: Platform = {
   match(url) {
     if (!isHost(url, "threads.com", "threads.net")) return null;
     const path = url.pathname.replace("%40", "@");
-    if (path.startsWith("/share/")) return redirectingLink("post", url);
+    if (path.startsWith("/share/")) return shortLinkTo(threads, "post", url);
 
     const [, author, code] = path.match(postPath) ?? [];
     if (code) {

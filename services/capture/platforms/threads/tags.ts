@@ -1,12 +1,11 @@
 import type { Findings } from "@/services/capture/platforms/platform";
 import { shortcodeDate } from "@/services/capture/platforms/shortcodeDate";
-import { asApp, metaTag, parseMarkup, reasons, toWebUrl } from "@/services/capture/reading";
+import { asApp, getTags, metaTag, reasons, toWebUrl } from "@/services/capture/reading";
 import type { Http } from "@/services/http/http";
 
 /** Null for the login wall, whose title names nobody. */
 async function fetchTags(http: Http, address: string) {
-  const response = await http.getText(address, asApp);
-  const page = parseMarkup(response.text);
+  const page = await getTags(http, address, asApp);
   const [, name, handle] = metaTag(page, "og:title")?.match(/^(.*)\(@([\w.]+)\).* Threads/) ?? [];
   return handle
     ? { page, author: { authorName: name?.trim() || undefined, authorHandle: handle } }

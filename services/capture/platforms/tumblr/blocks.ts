@@ -6,6 +6,7 @@ import {
   joinParagraphs,
   linkTo,
   list,
+  listChoices,
   numeric,
   oneOrMany,
   type Read,
@@ -41,7 +42,7 @@ const widest = (files: Block["media"]) =>
   );
 
 export function textOfBlock(block: Block): string | undefined {
-  const choices = block.answers?.map(({ answerText = "" }) => `○ ${answerText}`).join("\n");
+  const choices = listChoices(block.answers?.map(({ answerText }) => answerText));
   return block.text ?? joinParagraphs([block.question, choices]);
 }
 
@@ -49,8 +50,9 @@ export function mediaOfBlock(block: Block): RemoteMedia[] {
   const { url, ...size } = widest(block.media) ?? {};
   const file = url ?? (block.provider === "tumblr" ? block.url : undefined);
   if (block.type === "image") return imageAt(file, { ...size, alt: block.altText });
-  if (block.type === "video")
+  if (block.type === "video") {
     return videoAt(file, { ...size, posterUrl: widest(block.poster)?.url });
+  }
   return block.type === "audio" ? audioAt(file, { alt: block.title }) : [];
 }
 

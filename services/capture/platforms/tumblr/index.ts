@@ -1,5 +1,5 @@
 import type { Platform, PlatformLink } from "@/services/capture/platforms/platform";
-import { firstFound, isHost, redirectingLink } from "@/services/capture/reading";
+import { firstFound, isHost, shortLinkTo } from "@/services/capture/reading";
 
 import { fromLegacyApi } from "./legacyApi";
 import { postFromPage, profileFromPage } from "./page";
@@ -15,19 +15,19 @@ export const tumblr: Platform = {
   name: "Tumblr",
   wallTitle: /^(Tumblr|(Log in|Sign up|Not found)\W+Tumblr|Checking your browser.*)$/i,
   match(url) {
-    if (isHost(url, "tmblr.co", "at.tumblr.com")) return redirectingLink("post", url);
+    if (isHost(url, "tmblr.co", "at.tumblr.com")) return shortLinkTo(tumblr, "post", url);
 
     if (isHost(url, "tumblr.com")) {
       const [, blog, id] = url.pathname.toLowerCase().match(dashboardPath) ?? [];
       if (!blog || ownPages.test(blog)) return null;
-      return id ? postLink(blog, id) : profileLink(blog);
+      return id ? postLink(blog, id) : blogLink(blog);
     }
 
     const blog = url.hostname.match(/^([a-z\d-]+)\.tumblr\.com$/)?.[1];
     if (!blog) return matchCustomDomain(url);
     const id = url.pathname.match(blogPostPath)?.[1];
     if (id) return postLink(blog, id);
-    return url.pathname === "/" ? profileLink(blog) : null;
+    return url.pathname === "/" ? blogLink(blog) : null;
   },
 };
 
@@ -44,7 +44,7 @@ function postLink(blog: string, id: string): PlatformLink {
   };
 }
 
-function profileLink(blog: string): PlatformLink {
+function blogLink(blog: string): PlatformLink {
   const canonicalUrl = `https://www.tumblr.com/${blog}`;
   return {
     kind: "profile",

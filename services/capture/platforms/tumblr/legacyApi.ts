@@ -1,9 +1,6 @@
-import { parseSrcset } from "srcset";
-
 import type { RemoteMedia } from "@/services/capture/capture";
 import type { Findings } from "@/services/capture/platforms/platform";
 import {
-  best,
   count,
   date,
   distinctLinks,
@@ -20,13 +17,14 @@ import {
   parseFragment,
   parseJson,
   proseOf,
-  read,
   type Read,
+  read,
+  reasons,
   selectAll,
   shape,
   text,
-  toWebUrl,
   webUrl,
+  widestIn,
 } from "@/services/capture/reading";
 import type { Http } from "@/services/http/http";
 
@@ -98,7 +96,7 @@ export async function fromLegacyApi(
       ...blocks.flatMap(linksOfBlock),
       ...prose.links,
     ]),
-    error: post["audio-player"] && "The audio isn't offered as a file.",
+    error: post["audio-player"] && reasons.noAudio,
   };
 }
 
@@ -131,10 +129,9 @@ function toMedia(element: Element): RemoteMedia[] {
   const fromBlock = mediaOfBlock(blockAround(element) ?? {});
   if (fromBlock.length > 0) return fromBlock;
 
-  const widest = best([...parseSrcset(element.getAttribute("srcset") ?? "")], (size) => size.width);
   return mediaOfElement(element).map((media) => ({
     ...media,
-    remoteUrl: toWebUrl(widest?.url) ?? media.remoteUrl,
+    remoteUrl: widestIn(element.getAttribute("srcset")) ?? media.remoteUrl,
     width: read(numeric, element.getAttribute("data-orig-width")),
     height: read(numeric, element.getAttribute("data-orig-height")),
   }));

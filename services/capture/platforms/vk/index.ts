@@ -50,14 +50,16 @@ function matchItem(url: URL): PlatformLink | null {
   const names = [url.searchParams.get("z"), url.searchParams.get("w"), segmentsOf(url).at(-1)];
   const [, type, id] = names.map((name) => name?.match(itemName)).find(Boolean) ?? [];
   if (!id) return null;
-  if (type === "photo")
+  if (type === "photo") {
     return { kind: "post", canonicalUrl: `${SITE}/photo${id}`, fetch: leaveToPage };
-  if (type === "wall")
+  }
+  if (type === "wall") {
     return {
       kind: "post",
       canonicalUrl: `${SITE}/wall${id}`,
       fetch: (http) => fetchPost(http, id),
     };
+  }
   return {
     kind: "video",
     canonicalUrl: `${SITE}/video${id}`,

@@ -101,8 +101,9 @@ function postInPage(html: string, id: string): Findings | null {
   if (!wall?.items) return null;
   const post = wall.items.find((item) => !isAnother(idOf(item), id));
   const quoted = post?.copy_history?.[0];
-  if (!post || post.is_deleted || !(post.text || post.attachments?.length || quoted))
+  if (!post || post.is_deleted || !(post.text || post.attachments?.length || quoted)) {
     throw new Unavailable(reasons.deleted);
+  }
 
   const attachments = [post, quoted].flatMap((each) => each?.attachments ?? []);
   return {

@@ -2,16 +2,18 @@ import { parseDate } from "@/lib/parseDate";
 import type { Findings, Platform } from "@/services/capture/platforms/platform";
 import {
   asApp,
+  bioAndAvatarIn,
   firstFound,
   getJson,
+  getTags,
   isHost,
   linesAt,
   metaTag,
   parseFragment,
-  parseMarkup,
+  profileLink,
   reasons,
-  redirectingLink,
   shape,
+  shortLinkTo,
   text,
   textAt,
   toWebUrl,
@@ -34,7 +36,7 @@ export const x: Platform = {
   wallTitle: /^(X|Twitter|X \(formerly Twitter\)|Log in to X.*|X\. It.s what.s happening.*)$/,
   match(url) {
     // A browser is given a page in place of the redirect.
-    if (isHost(url, "t.co")) return redirectingLink("link", url, asApp);
+    if (isHost(url, "t.co")) return shortLinkTo(x, "link", url, asApp);
     if (!isHost(url, ...HOSTS)) return null;
 
     const id = url.pathname.match(postPath)?.[1];
@@ -53,12 +55,12 @@ export const x: Platform = {
 
     const handle = url.pathname.match(profilePath)?.[1];
     if (!handle || ownPages.test(handle)) return null;
-    return {
-      kind: "profile",
+    return profileLink({
+      handle,
       canonicalUrl: `https://x.com/${handle.toLowerCase()}`,
       deepLink: `twitter://user?screen_name=${handle}`,
       fetch: (http) => fetchProfile(http, handle),
-    };
+    });
   },
 };
 
@@ -82,18 +84,14 @@ async function fromOEmbed(http: Http, id: string): Promise<Findings | null> {
   };
 }
 
-async function fetchProfile(http: Http, handle: string): Promise<Findings> {
-  const response = await http.getText(`https://x.com/${handle}`);
-  const page = parseMarkup(response.text);
-  const [, name, shownHandle] = metaTag(page, "og:title")?.match(/^(.*) \(@(\w+)\)/) ?? [];
-  if (shownHandle?.toLowerCase() !== handle.toLowerCase()) {
-    return { authorHandle: handle, error: reasons.onlyHandle };
-  }
+async function fetchProfile(http: Http, handle: string): Promise<Findings | null> {
+  const tags = await getTags(http, `https://x.com/${handle}`);
+  const [, name, shownHandle] = metaTag(tags, "og:title")?.match(/^(.*) \(@(\w+)\)/) ?? [];
+  if (shownHandle?.toLowerCase() !== handle.toLowerCase()) return null;
   return {
+    ...bioAndAvatarIn(tags),
     authorName: name,
     authorHandle: shownHandle,
-    avatarUrl: toWebUrl(metaTag(page, "og:image")),
-    coverUrl: toWebUrl(metaTag(page, "twitter:image")),
-    text: metaTag(page, "og:description"),
+    coverUrl: toWebUrl(metaTag(tags, "twitter:image")),
   };
 }
