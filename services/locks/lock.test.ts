@@ -74,3 +74,66 @@ test("the app switcher is shielded from the unlock until the app is back and loc
   phase.set("active");
   expect(screenShield.setRaised).toHaveBeenLastCalledWith(false);
 });
+
+test("leaving an iPhone while a picker of ours is open relocks at once", async () => {
+  const { lock, phase } = await unlocked();
+
+  await lock.duringErrand(async () => {
+    phase.set("inactive");
+    phase.set("background");
+  });
+
+  expect(lock.access.get()).toBe("locked");
+});
+
+test("setting the clock back does not stretch the time allowed in a picker", async () => {
+  const { lock, phase } = await unlocked();
+  jest.useFakeTimers();
+
+  await lock.duringErrand(async () => {
+    phase.set("background");
+    jest.setSystemTime(Date.now() - 3_600_000);
+    phase.set("active");
+  });
+
+  expect(lock.access.get()).toBe("locked");
+});
+
+describe("a prompt that passes while the app is in the background", () => {
+  async function passInBackground({ afterMs }) {
+    jest.useFakeTimers();
+    const device = createFakeDevice();
+    device.biometrics.prompt.mockImplementation(async () => {
+      device.phase.set("background");
+      jest.advanceTimersByTime(afterMs);
+      return "passed";
+    });
+    const lock = createLock(device);
+    const result = lock.unlock("Open Gifts");
+    await jest.advanceTimersByTimeAsync(100);
+    return { ...device, lock, result };
+  }
+
+  test("opens nothing while the app is away", async () => {
+    const { lock } = await passInBackground({ afterMs: 0 });
+
+    expect(lock.access.get()).toBe("locked");
+  });
+
+  test("does not count when the app comes back later", async () => {
+    const { lock, phase, result } = await passInBackground({ afterMs: 0 });
+
+    jest.advanceTimersByTime(30_000);
+    phase.set("active");
+
+    expect([await result, lock.access.get()]).toEqual(["refused", "locked"]);
+  });
+
+  test("counts when Android's passcode screen hands straight back, however long it took", async () => {
+    const { lock, phase, result } = await passInBackground({ afterMs: 90_000 });
+
+    phase.set("active");
+
+    expect([await result, lock.access.get()]).toEqual(["passed", "unlocked"]);
+  });
+});

@@ -5,8 +5,10 @@ import type { AppPhase, Device } from "@/services/seams";
 
 /** How long a picker of ours may hold the app in the background before that counts as leaving. */
 const ERRAND_GRACE_MS = 60_000;
+/** Android's passcode screen gives its answer a moment before the app is back in front. */
+const HAND_BACK_MS = 3_000;
 
-export type UnlockResult = "passed" | "refused" | "unavailable";
+type UnlockResult = "passed" | "refused" | "unavailable";
 
 /** One unlock opens every locked feed, until the app goes to the background. */
 export interface Lock {
@@ -18,6 +20,13 @@ export interface Lock {
   stop: Unsubscribe;
 }
 
+function whenBackInFront(phase: Watched<AppPhase>): Promise<void> {
+  return new Promise((resolve) => {
+    if (phase.get() !== "background") return resolve();
+    const unsubscribe = phase.subscribe(() => resolve(unsubscribe()));
+  });
+}
+
 export function createLock({
   biometrics,
   phase,
@@ -26,8 +35,12 @@ export function createLock({
 }: Pick<Device, "biometrics" | "phase" | "screenShield" | "now">): Lock {
   const access = createWatched<Access>("locked");
   let errands = 0;
+  let lastPhase = phase.get();
   let leftAt: number | null = null;
   let openPrompt: Promise<UnlockResult> | null = null;
+
+  /** False too when the clock has been set back. */
+  const isWithin = (ms: number, since: number) => now() >= since && now() - since <= ms;
 
   function relock() {
     access.set("locked");
@@ -38,12 +51,14 @@ export function createLock({
   function followPhase(current: AppPhase) {
     if (current === "background") {
       leftAt = now();
-      if (errands === 0) relock();
+      // Only iOS passes through "inactive", and there the background always means leaving.
+      if (errands === 0 || lastPhase === "inactive") relock();
     } else if (current === "active" && leftAt !== null) {
-      const wasAwayLong = now() - leftAt > ERRAND_GRACE_MS;
+      const staysOpen = access.get() === "unlocked" && isWithin(ERRAND_GRACE_MS, leftAt);
       leftAt = null;
-      if (!openPrompt && (wasAwayLong || access.get() === "locked")) relock();
+      if (!openPrompt && !staysOpen) relock();
     }
+    lastPhase = current;
   }
 
   async function duringErrand<Result>(errand: () => Promise<Result>): Promise<Result> {
@@ -57,11 +72,18 @@ export function createLock({
 
   async function prompt(reason: string): Promise<UnlockResult> {
     const result = await biometrics.prompt(reason);
-    if (result === "passed") {
-      await screenShield.setRaised(true);
-      access.set("unlocked");
+    if (result !== "passed") return result;
+
+    await screenShield.setRaised(true);
+    const passedAt = now();
+    await whenBackInFront(phase);
+    // Whoever comes back to the app later may not be the one who passed.
+    if (!isWithin(HAND_BACK_MS, passedAt)) {
+      relock();
+      return "refused";
     }
-    return result;
+    access.set("unlocked");
+    return "passed";
   }
 
   async function unlock(reason: string): Promise<UnlockResult> {
