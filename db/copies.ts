@@ -30,6 +30,20 @@ export interface Copy {
   files: ItemFile[];
 }
 
+/** The files that a copy's fields name. An article's text and its snapshot may name more. */
+export function namedPaths({ content, media, article }: Omit<Copy, "files">): string[] {
+  const { quotedItem, links } = content;
+  const assets = [...media, ...(quotedItem?.media ?? [])];
+  return [
+    content.thumbnailPath,
+    content.authorAvatarPath,
+    quotedItem?.authorAvatarPath,
+    article?.snapshotHtmlPath,
+    ...assets.flatMap((asset) => [asset.localPath, asset.posterPath]),
+    ...(links ?? []).map((link) => link.imagePath),
+  ].filter((path) => typeof path === "string");
+}
+
 export function readMedia(db: Database, itemId: string): MediaAsset[] {
   const { itemId: owner, order, ...columns } = getTableColumns(mediaAssets);
   return db.select(columns).from(mediaAssets).where(eq(owner, itemId)).orderBy(order).all();

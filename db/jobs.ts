@@ -1,20 +1,47 @@
-import { and, eq, gt, isNull, lte, min, notInArray, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lte, min, notInArray, or, sql } from "drizzle-orm";
 
 import type { Database } from "./database";
+import { findItem } from "./items";
 import { fetchJobs } from "./schema";
 
 export type FetchJob = typeof fetchJobs.$inferSelect;
 type NewJob = Pick<FetchJob, "itemId" | "host" | "importId" | "dueAt" | "fallbackStatus">;
 
+/** The `importId` of jobs that belong to no import, but wait their turn as an import's do. */
+export const UNHURRIED = "unhurried";
+
 /** Queues an item, or gives its waiting job a fresh start. */
 export function putJob(db: Database, job: NewJob): void {
-  const { importId, dueAt } = job;
   db.insert(fetchJobs)
     .values(job)
     .onConflictDoUpdate({
       target: fetchJobs.itemId,
-      set: { importId, dueAt, isPaused: false, failures: 0, crashes: 0 },
+      set: { ...job, isPaused: false, isFollowUp: false, failures: 0, crashes: 0 },
     })
+    .run();
+}
+
+/** Queues one more fetch after `ended`, unless the item has no copy to add to, or a job already. */
+export function putFollowUp(
+  db: Database,
+  ended: FetchJob,
+  itemId: string,
+  dueAt: number | null,
+): void {
+  const fallbackStatus = findItem(db, itemId)?.status;
+  if (fallbackStatus !== "saved" && fallbackStatus !== "partial") return;
+  const { host, importId } = ended;
+  db.insert(fetchJobs)
+    .values({ itemId, host, importId, dueAt, fallbackStatus, isFollowUp: true })
+    .onConflictDoNothing()
+    .run();
+}
+
+/** Gives a merged duplicate's job to the item that it lives on as, unless that has its own. */
+export function handOverJob(db: Database, job: FetchJob, itemId: string): void {
+  db.insert(fetchJobs)
+    .values({ ...job, itemId, isRunning: false })
+    .onConflictDoNothing()
     .run();
 }
 
@@ -36,15 +63,21 @@ const isWaiting = and(
   sql`exists (select 1 from items where id = ${fetchJobs}.item_id and deleted_at is null)`,
 );
 
-export function nextDueJob(
-  db: Database,
-  now: number,
-  busy: { hosts: string[]; itemIds: string[] },
-): FetchJob | undefined {
-  const isFree = and(
-    notInArray(fetchJobs.host, busy.hosts),
-    notInArray(fetchJobs.itemId, busy.itemIds),
-  );
+interface Busy {
+  itemIds: string[];
+  hosts: string[];
+  /** Hosts that only the user's own saves may ask for now. */
+  importHosts: string[];
+}
+
+export function nextDueJob(db: Database, now: number, busy?: Busy): FetchJob | undefined {
+  const isFree =
+    busy &&
+    and(
+      notInArray(fetchJobs.host, busy.hosts),
+      or(isNull(fetchJobs.importId), notInArray(fetchJobs.host, busy.importHosts)),
+      notInArray(fetchJobs.itemId, busy.itemIds),
+    );
   return db
     .select()
     .from(fetchJobs)
@@ -67,6 +100,14 @@ export function nextRetryAt(db: Database, now: number): number | null {
 export function wakeJobs(db: Database, now: number): void {
   const isLater = or(isNull(fetchJobs.dueAt), gt(fetchJobs.dueAt, now));
   db.update(fetchJobs).set({ dueAt: now }).where(isLater).run();
+}
+
+/** Makes every import's jobs wait to be woken, so that thousands need not each fail first. */
+export function parkImports(db: Database): void {
+  db.update(fetchJobs)
+    .set({ dueAt: null })
+    .where(and(eq(fetchJobs.isPaused, false), isNotNull(fetchJobs.importId)))
+    .run();
 }
 
 /** Frees the jobs that were running when the app last died, and counts that against them. */

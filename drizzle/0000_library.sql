@@ -189,6 +189,7 @@ CREATE TABLE `fetch_jobs` (
 	`last_failure` text,
 	`is_running` integer DEFAULT false NOT NULL,
 	`crashes` integer DEFAULT 0 NOT NULL,
+	`is_follow_up` integer DEFAULT false NOT NULL,
 	`fallback_status` text NOT NULL,
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
 );

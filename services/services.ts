@@ -35,11 +35,12 @@ export async function startServices(device: Device): Promise<Services> {
   const stopQueue = startQueue({
     ...device,
     library,
+    notify: notices.emit,
     onFault: warnIfFull,
     async work(job, signal) {
       // Loaded at the first save, so that start-up does not pay for the parsers.
       const { fetchAndStore } = await import("./saving/fetchAndStore");
-      await fetchAndStore({ ...device, library, notify: notices.emit }, job, signal);
+      return fetchAndStore({ ...device, library, notify: notices.emit }, job, signal);
     },
   });
   void continueImports(library).catch(warnIfFull);

@@ -37,7 +37,7 @@ export function createSaver(routes: Record<string, Route> = {}, library = create
   }
 
   async function runJobs(): Promise<void> {
-    const job = nextDueJob(library.db, library.now(), { hosts: [], itemIds: [] });
+    const job = nextDueJob(library.db, library.now());
     if (!job) return;
     await fetchAndStore(parts, job, new AbortController().signal);
     await runJobs();

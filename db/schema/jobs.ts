@@ -21,6 +21,8 @@ export const fetchJobs = sqliteTable(
     isRunning: flag("is_running"),
     /** Runs that the app did not live to finish, although it was in the foreground. */
     crashes: integer("crashes").notNull().default(0),
+    /** The queue added it by itself, for files that a fetch missed. It ends without a word. */
+    isFollowUp: flag("is_follow_up"),
     /** The status that the item takes if the source gives nothing. */
     fallbackStatus: text("fallback_status", { enum: ["saved", "partial", "failed"] }).notNull(),
   },

@@ -1,7 +1,7 @@
 import { listImports } from "@/db/imports";
-import { findJob, nextDueJob, updateJob } from "@/db/jobs";
+import { nextDueJob, updateJob } from "@/db/jobs";
+import { giveUp } from "@/services/saving/endJob";
 import { refetchItems } from "@/services/saving/refetch";
-import { giveUp } from "@/services/saving/retries";
 import { importInto, numberedLinks } from "@/test/imports";
 import { createTestLibrary, type TestLibrary } from "@/test/library";
 
@@ -14,10 +14,10 @@ beforeEach(() => {
 
 const importLinks = (count: number) => importInto(library, numberedLinks(count).join("\n"));
 const progress = () => listImports(library.db)[0];
-const nextJob = () => nextDueJob(library.db, library.now(), { hosts: [], itemIds: [] });
+const nextJob = () => nextDueJob(library.db, library.now());
 
 function endJob(itemId: string) {
-  library.commit([], (tx, now) => giveUp(tx, findJob(tx, itemId)!, "The page is gone.", now));
+  library.commit([], (tx) => giveUp(tx, itemId, "The page is gone."));
 }
 
 function afterFirstBatch(act: () => void) {

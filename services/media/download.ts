@@ -1,7 +1,12 @@
+import { MB } from "@/lib/limits";
 import type { Http } from "@/services/http/http";
-import { HttpError } from "@/services/http/HttpError";
 import type { Files } from "@/services/seams";
-import { hasRoom, STORAGE_FULL } from "@/services/storage/space";
+import { hasRoom } from "@/services/storage/space";
+
+import { mediaFailures } from "./failures";
+
+/** A body may not declare its length, and other downloads share the disk. */
+const ROOM_CHECK_BYTES = 4 * MB;
 
 export interface DownloadParts {
   http: Http;
@@ -23,14 +28,17 @@ export async function download(
     const fits = await hasRoom(files, Number(response.headers["content-length"]) || 0);
     if (!response.ok || !fits) {
       response.discard();
-      const reason = fits ? "The site would not send a picture or video." : STORAGE_FULL;
-      throw new HttpError(reason, { isTemporary: false, status: response.status });
+      throw response.ok ? mediaFailures.storageFull() : mediaFailures.refused();
     }
 
     let size = 0;
+    let nextCheck = ROOM_CHECK_BYTES;
     await response.readChunks(async (bytes) => {
       await file.writeAt(size, bytes);
       size += bytes.length;
+      if (size < nextCheck) return;
+      nextCheck = size + ROOM_CHECK_BYTES;
+      if (!(await hasRoom(files))) throw mediaFailures.storageFull();
     });
     return size;
   } finally {

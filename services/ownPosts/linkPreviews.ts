@@ -6,7 +6,7 @@ import { createFetcher } from "@/services/capture/fetcher";
 import { createHttp } from "@/services/http/createHttp";
 import type { Library } from "@/services/library/library";
 import { createDownloads } from "@/services/media/downloads";
-import { firstPictureUrl } from "@/services/saving/makeCopy";
+import { firstPictureUrl } from "@/services/media/firstPicture";
 import type { Device } from "@/services/seams";
 import { itemFolder } from "@/services/storage/itemFolders";
 import { inScratchFolder } from "@/services/storage/scratch";

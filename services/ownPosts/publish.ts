@@ -14,7 +14,7 @@ import { Refusal } from "@/lib/Refusal";
 import { sanitizeHtml } from "@/services/html/sanitize";
 import { setMemberships } from "@/services/library/items";
 import type { Library } from "@/services/library/library";
-import { firstPicturePath } from "@/services/saving/makeCopy";
+import { firstPicturePath } from "@/services/media/firstPicture";
 
 import { isBlank, liveFeedIds, postIdOf } from "./drafts";
 import { textOfLine, toRichLines } from "./richLines";

@@ -3,7 +3,7 @@ import { yieldToScreen } from "@/lib/yieldToScreen";
 import type { Library } from "@/services/library/library";
 
 import type { Applied } from "./applyRecord";
-import { reuseFiles } from "./receiveFiles";
+import { reuseFiles } from "./reuseFiles";
 
 /** A transaction ends by time, not by count, so it suits short posts and long articles alike. */
 const TRANSACTION_MS = 24;

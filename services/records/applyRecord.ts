@@ -1,7 +1,7 @@
 import type { Database } from "@/db/database";
 import { findDuplicate } from "@/db/duplicates";
 import { findItemByUrl } from "@/db/items";
-import { findJob, putJob, removeJob } from "@/db/jobs";
+import { findJob, handOverJob, putJob, removeJob, UNHURRIED, updateJob } from "@/db/jobs";
 import { findAnyFeed, findFiles, writeItemColumns } from "@/db/sync/recordParts";
 import { currentIdOf } from "@/db/sync/tombstones";
 import { siteOf } from "@/lib/links";
@@ -14,10 +14,7 @@ import { readFeedRecord, readItemRecord, readItemState } from "./readRecords";
 import type { FeedRecord, ItemRecord, ItemState, LibraryRecord } from "./record";
 import { writeFeedRecord, writeItemState } from "./writeRecords";
 
-/** Puts these jobs behind the user's own saves, as an import's are. */
-const FROM_ELSEWHERE = "elsewhere";
-
-export interface Timing {
+interface Timing {
   now: number;
   /** When this device should fetch an item that arrives pending. */
   fetchAt: number;
@@ -62,13 +59,18 @@ function applyItem(tx: Database, incoming: ItemState, timing: Timing): Applied |
 
   const record = merged.type === "item" ? settleSharedUrl(tx, merged) : merged;
   const replaced = [...held, ...twins];
+  const duplicates = replaced.filter(({ id }) => id !== record.id);
+  const orphanedJobs = duplicates.flatMap(({ id }) => findJob(tx, id) ?? []);
   writeItemState(
     tx,
     record,
     replaced.find(({ id }) => id === record.id),
     timing.now,
   );
-  if (record.type === "item") settleFetchJob(tx, record, timing.fetchAt);
+  if (record.type === "item") {
+    for (const job of orphanedJobs) handOverJob(tx, job, record.id);
+    settleFetchJob(tx, record, timing.fetchAt);
+  }
   return { record, replaced, altersVisibility: false };
 }
 
@@ -101,11 +103,16 @@ function settleSharedUrl(tx: Database, item: ItemRecord): ItemRecord {
 }
 
 /** The device that saved a pending item may never finish it, so this one queues it too. */
-function settleFetchJob(tx: Database, { id: itemId, copy }: ItemRecord, dueAt: number): void {
+function settleFetchJob(tx: Database, item: ItemRecord, dueAt: number): void {
+  const { id: itemId, copy, formerIds, deletion } = item;
   const job = findJob(tx, itemId);
+  // A link that was saved again leaves its import, so that cancelling that cannot remove it.
+  const wasSavedAgain = formerIds.length > 0 || deletion.updatedAt > 0;
+  if (job?.importId && wasSavedAgain)
+    updateJob(tx, itemId, { importId: UNHURRIED, isPaused: false });
   if (job?.fallbackStatus === "failed" && hasContent(copy)) removeJob(tx, itemId);
   if (!job && copy.status === "pending") {
     const host = siteOf(copy.sourceUrl ?? "");
-    putJob(tx, { itemId, host, importId: FROM_ELSEWHERE, dueAt, fallbackStatus: "failed" });
+    putJob(tx, { itemId, host, importId: UNHURRIED, dueAt, fallbackStatus: "failed" });
   }
 }

@@ -1,9 +1,11 @@
 import { object, string } from "yup";
 
+import { namedPaths } from "@/db/copies";
 import { HOME_FEED_ID } from "@/lib/feed";
 import { imageSources, replaceImageSources } from "@/services/html/images";
 import { sanitizeHtml } from "@/services/html/sanitize";
 
+import { toCopy } from "./copyRecord";
 import {
   type CopyRecord,
   type FeedRecord,
@@ -22,16 +24,8 @@ const typed = object({
 
 /** A copy that could name any path could show a locked item's pictures. */
 function namesOnlyItsOwnFiles(copy: CopyRecord): boolean {
-  const { quotedItem, article } = copy;
-  const media = [...copy.media, ...(quotedItem?.media ?? [])];
-  const named = [
-    ...[copy.thumbnailPath, copy.authorAvatarPath, quotedItem?.authorAvatarPath],
-    article?.snapshotHtmlPath,
-    ...media.flatMap((asset) => [asset.localPath, asset.posterPath]),
-    ...(copy.links ?? []).map((link) => link.imagePath),
-  ];
   const own = new Set(copy.files.map((file) => file.path));
-  return named.every((path) => !path || own.has(path));
+  return namedPaths(toCopy(copy)).every((path) => own.has(path));
 }
 
 function withSafeHtml(copy: CopyRecord): CopyRecord {

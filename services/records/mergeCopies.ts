@@ -1,4 +1,4 @@
-import { keepsTextOf, wouldLose } from "@/services/saving/compareCopies";
+import { areDifferentPages, wouldLose } from "@/services/saving/compareCopies";
 
 import { toCopy } from "./copyRecord";
 import { greater, stampOf } from "./order";
@@ -39,8 +39,5 @@ export function mergeTwinCopies(a: CopyRecord, b: CopyRecord): CopyRecord {
 /** Whether two items that share a present or former link are saves of the same thing. */
 export function areTwins(a: CopyRecord, b: CopyRecord): boolean {
   if (!hasContent(a) || !hasContent(b)) return true;
-  if (a.canonicalUrl !== b.canonicalUrl) return false;
-  if (a.sourceUrl === b.sourceUrl || !a.article || !b.article) return true;
-  // Some sites give different pages one canonical URL. Merging those would lose a save.
-  return keepsTextOf(toCopy(a), toCopy(b)) || keepsTextOf(toCopy(b), toCopy(a));
+  return a.canonicalUrl === b.canonicalUrl && !areDifferentPages(toCopy(a), toCopy(b));
 }

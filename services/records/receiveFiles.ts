@@ -3,8 +3,6 @@ import { limits } from "@/lib/limits";
 import type { Library } from "@/services/library/library";
 import type { Files } from "@/services/seams";
 
-import type { Applied } from "./applyRecord";
-
 /** Writes one file to its path. Resolves false when the file is not to be had. */
 type WriteFile = (path: string) => Promise<boolean>;
 
@@ -61,30 +59,4 @@ export async function receiveFiles(
   }
   return received;
 }
-
-/** For each file of the new copy, the replaced file that is the same download. */
-function sameDownloads({ record, replaced }: Applied): [to: string, from: string][] {
-  if (record.type !== "item") return [];
-  const old = replaced.flatMap((state) => (state.type === "item" ? state.copy.files : []));
-  return record.copy.files.flatMap(({ path, remoteUrl, bytes }) => {
-    const same = old.find((file) => file.remoteUrl === remoteUrl && file.bytes === bytes);
-    return remoteUrl && same && same.path !== path ? [[path, same.path]] : [];
-  });
-}
-
-/**
- * When another device's copy wins, this one may hold the same pictures under other names. They
- * take the new names, so that it keeps its media even with "Sync media" off. The rest is swept.
- */
-export async function reuseFiles(library: Library, applied: readonly Applied[]): Promise<void> {
-  const { db, files, folders } = library;
-  const sources = new Map(applied.flatMap(sameDownloads));
-  await receiveFiles(library, [...sources.keys()], async (path) => {
-    const source = sources.get(path);
-    const isSpare =
-      source && findFiles(db, [source]).length === 0 && (await files.size(source)) !== null;
-    if (isSpare) await files.move(source, path);
-    return Boolean(isSpare);
-  });
-  await folders.tidy();
-}
+export { reuseFiles } from "./reuseFiles";

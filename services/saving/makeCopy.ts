@@ -1,79 +1,15 @@
-import { type Article, bareCopy, type Copy, type ItemContent } from "@/db/copies";
+import { bareCopy, type ItemContent } from "@/db/copies";
 import { toEmbedHtml } from "@/lib/embed";
-import type { LinkPreview, Media, QuotedItem } from "@/lib/item";
 import { limits } from "@/lib/limits";
 import { openingOf } from "@/lib/openingOf";
-import type {
-  Capture,
-  CapturedLink,
-  CapturedPost,
-  CapturedQuote,
-  RemoteMedia,
-} from "@/services/capture/capture";
-import { imageSources, replaceImageSources } from "@/services/html/images";
+import type { Capture } from "@/services/capture/capture";
+import { HttpError } from "@/services/http/HttpError";
 import type { Downloads } from "@/services/media/downloads";
-import { buildSnapshot } from "@/services/snapshot/buildSnapshot";
+import { isStorageFull } from "@/services/media/failures";
+import { firstPicturePath, firstPictureUrl } from "@/services/media/firstPicture";
 
-async function keepMedia(downloads: Downloads, remote: RemoteMedia): Promise<Media> {
-  const [localPath, poster] = await Promise.all([
-    downloads.media(remote),
-    downloads.picture(remote.posterUrl),
-  ]);
-  const needsPoster = remote.type === "video" && localPath && !poster;
-  return {
-    type: remote.type,
-    remoteUrl: remote.remoteUrl,
-    localPath,
-    posterPath: needsPoster ? await downloads.posterOf(localPath) : poster,
-    width: remote.width ?? null,
-    height: remote.height ?? null,
-    durationSec: remote.durationSec ?? null,
-    alt: remote.alt ?? null,
-  };
-}
-
-async function keepPost(downloads: Downloads, post: CapturedPost) {
-  const remote = post.media?.slice(0, limits.mediaPerItem) ?? [];
-  const [authorAvatarPath, media] = await Promise.all([
-    downloads.picture(post.avatarUrl),
-    Promise.all(remote.map((asset) => keepMedia(downloads, asset))),
-  ]);
-  return {
-    text: post.text ?? null,
-    authorName: post.authorName ?? null,
-    authorHandle: post.authorHandle ?? null,
-    contentWarning: post.contentWarning ?? null,
-    postedAt: post.postedAt ?? null,
-    authorAvatarPath,
-    media,
-  };
-}
-
-async function keepQuote(downloads: Downloads, quote: CapturedQuote): Promise<QuotedItem> {
-  return { ...(await keepPost(downloads, quote)), sourceUrl: quote.sourceUrl ?? null };
-}
-
-export async function keepLink(downloads: Downloads, link: CapturedLink): Promise<LinkPreview> {
-  const { url, title = null, description = null } = link;
-  return { url, title, description, imagePath: await downloads.picture(link.imageUrl) };
-}
-
-async function keepArticle(
-  downloads: Downloads,
-  { article, page, text }: Capture,
-): Promise<Article | null> {
-  if (!article) return null;
-  const sources = imageSources(article.cleanHtml).slice(0, limits.mediaPerItem);
-  const paths = await Promise.all(sources.map(downloads.picture));
-  const snapshot = page && (await buildSnapshot(page, downloads.pageAssets));
-  return {
-    text: text ?? "",
-    wordCount: article.wordCount,
-    siteName: article.siteName ?? null,
-    cleanHtml: replaceImageSources(article.cleanHtml, (src) => paths[sources.indexOf(src)] ?? null),
-    snapshotHtmlPath: snapshot ? await downloads.page(snapshot) : null,
-  };
-}
+import type { FetchedCopy } from "./fillGaps";
+import { keepArticle, keepLink, keepPost, keepQuote } from "./keepParts";
 
 /** "Text and thumbnail" keeps one small picture, and passes over every other. */
 function textOnly(downloads: Downloads, capture: Capture): [Downloads, Capture] {
@@ -85,33 +21,23 @@ function textOnly(downloads: Downloads, capture: Capture): [Downloads, Capture] 
   ];
 }
 
-export function firstPictureUrl({ media = [], coverUrl }: Capture): string | undefined {
-  const pictures = media.map((asset) =>
-    asset.type === "image" ? asset.remoteUrl : asset.posterUrl,
-  );
-  return pictures.find(Boolean) ?? coverUrl;
-}
+const describe = (problem: unknown) =>
+  problem instanceof HttpError ? problem.message : "A picture or video couldn't be read.";
 
-export function firstPicturePath(media: Media[]): string | null {
-  return (
-    media
-      .map((asset) => (asset.type === "image" ? asset.localPath : asset.posterPath))
-      .find(Boolean) ?? null
-  );
-}
-
-function shortfall(capture: Capture, downloads: Downloads): string | null {
-  const isOverLimit = (capture.media?.length ?? 0) > limits.mediaPerItem;
-  const overLimit = `Only the first ${limits.mediaPerItem} pictures and videos are kept.`;
-  return capture.error ?? downloads.firstProblem() ?? (isOverLimit ? overLimit : null);
+/** Why the copy is partial, or null if it is whole. */
+function shortfall({ error, media = [] }: Capture, { problems }: Downloads): string | null {
+  if (error) return error;
+  if (problems.length > 0) return describe(problems.find(isStorageFull) ?? problems[0]);
+  if (media.length <= limits.mediaPerItem) return null;
+  return `Only the first ${limits.mediaPerItem} pictures and videos are kept.`;
 }
 
 /** Turns a capture, which points at remote files, into a copy that needs no network. */
 export async function makeCopy(
   { downloads: all, newId }: { downloads: Downloads; newId: () => string },
-  { sourceUrl, mediaMode, savedAt, updatedAt, title }: ItemContent,
+  { sourceUrl, mediaMode, savedAt, updatedAt }: ItemContent,
   whole: Capture,
-): Promise<Copy> {
+): Promise<FetchedCopy> {
   const isFull = mediaMode === "full";
   const [downloads, capture] = isFull ? [all, whole] : textOnly(all, whole);
 
@@ -131,7 +57,7 @@ export async function makeCopy(
     platform: capture.platform,
     status: error ? "partial" : capture.status,
     canonicalUrl: capture.canonicalUrl,
-    title: capture.title ?? title,
+    title: capture.title ?? null,
     text: article ? openingOf(article.text) : post.text,
     links: links.length > 0 ? links : null,
     counts: capture.counts ?? null,
@@ -143,5 +69,6 @@ export async function makeCopy(
     isRightToLeft: capture.isRightToLeft ?? false,
   });
   const assets = media.map((asset) => ({ ...asset, id: newId(), syncEnabled: true }));
-  return { content, media: assets, article, files: downloads.keptFiles() };
+  const lacksPageAssets = downloads.pageAssetProblems.length > 0;
+  return { content, media: assets, article, files: downloads.kept, lacksPageAssets };
 }

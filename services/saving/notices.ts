@@ -2,4 +2,5 @@
 export type Notice =
   | { type: "storageFull" }
   /** A re-fetch gave nothing better, so the copy was left alone. */
-  | { type: "copyKept"; itemId: string; reason: string };
+  | { type: "copyKept"; itemId: string; reason: string }
+  | { type: "copyUpdated"; itemId: string };

@@ -1,29 +1,16 @@
-import {
-  type FetchJob,
-  nextDueJob,
-  nextRetryAt,
-  recoverJobs,
-  updateJob,
-  wakeJobs,
-} from "@/db/jobs";
-import { type HttpError, isTemporaryFailure } from "@/services/http/HttpError";
+import { type FetchJob, recoverJobs, updateJob, wakeJobs } from "@/db/jobs";
 import type { Library } from "@/services/library/library";
-import type { Device } from "@/services/seams";
 
-import { createHostRests } from "./hostRests";
-import { giveUp, postpone, retryDelay } from "./retries";
+import { createAlarm } from "./alarm";
+import { attempt, type AttemptParts } from "./attempt";
+import { endJob } from "./endJob";
+import { createTurns } from "./turns";
 
 const AT_ONCE = 4;
-const HOST_GAP_MS = 400;
 const MOST_CRASHES = 2;
-const LONGEST_SLEEP_MS = 60_000;
-const UNTIL_ONLINE = { dueAt: null, lastFailure: "This device is offline." };
 
-interface QueueParts extends Pick<Device, "online" | "phase"> {
-  library: Library;
-  /** Fetches and stores one item, and removes its job. */
-  work: (job: FetchJob, signal: AbortSignal) => Promise<void>;
-  /** Hears of anything but a failed request. A full disk is the likely cause. */
+interface QueueParts extends Omit<AttemptParts, "turns" | "signal"> {
+  /** Hears when the queue cannot keep its own notes. A full disk is the likely cause. */
   onFault: (error: unknown) => void;
 }
 
@@ -33,111 +20,75 @@ export function retryPending(library: Library): void {
 }
 
 /** Works through the jobs in the database, as they appear, until the returned function stops it. */
-export function startQueue({ library, online, phase, work, onFault }: QueueParts): () => void {
-  const { db, now, commit } = library;
+export function startQueue(parts: QueueParts): () => void {
+  const { library, online, phase, onFault } = parts;
   const stopped = new AbortController();
-  const running = new Set<FetchJob>();
-  const hosts = createHostRests(now);
-  let suspensions = 0;
-  let alarm: ReturnType<typeof setTimeout> | undefined;
+  const running = new Map<string, FetchJob>();
+  const turns = createTurns(library);
+  const alarm = createAlarm(guarded(startNextJob), stopped.signal);
 
-  function wakeIn(ms: number) {
-    clearTimeout(alarm);
-    if (!stopped.signal.aborted)
-      alarm = setTimeout(guarded(startDueJobs), Math.min(ms, LONGEST_SLEEP_MS));
+  function backOff(error: unknown) {
+    onFault(error);
+    alarm.hold();
   }
 
-  /** Even the queue's own notes fail on a full disk. It then tries again later. */
-  const guarded = (step: () => void) => () => {
-    try {
-      step();
-    } catch (error) {
-      onFault(error);
-      wakeIn(LONGEST_SLEEP_MS);
-    }
-  };
+  function guarded(step: () => void) {
+    return () => {
+      try {
+        step();
+      } catch (error) {
+        backOff(error);
+      }
+    };
+  }
 
   /** A job that was running at a crash runs alone, so that a second crash names the culprit. */
-  const mayJoin = (job: FetchJob) =>
-    running.size === 0 || [job, ...running].every(({ crashes }) => crashes === 0);
+  function mayJoin(job: FetchJob) {
+    return running.size === 0 || [job, ...running.values()].every(({ crashes }) => crashes === 0);
+  }
 
-  function startDueJobs() {
-    while (running.size < AT_ONCE && phase.get() !== "background") {
-      const [time, resting] = [now(), hosts.current()];
-      const busy = { hosts: [...resting.keys()], itemIds: [...running].map((job) => job.itemId) };
-      const job = nextDueJob(db, time, busy);
-      if (!job) {
-        const nextChance = Math.min(nextRetryAt(db, time) ?? Infinity, ...resting.values());
-        if (nextChance < Infinity) wakeIn(nextChance - time);
-        return;
-      }
-      if (!mayJoin(job)) return;
-      start(job);
-    }
+  /** Starting a job is a change to the library, so this is called again for the next. */
+  function startNextJob() {
+    if (running.size >= AT_ONCE || phase.get() === "background") return;
+    const next = turns.next([...running.keys()]);
+    if ("waitMs" in next) alarm.set(next.waitMs);
+    else if (next.crashes > MOST_CRASHES)
+      endJob(parts, next, "Tuckaway closed each time it read this page.");
+    else if (mayJoin(next)) start(next);
   }
 
   function start(job: FetchJob) {
-    if (job.crashes > MOST_CRASHES) return end(job, "Tuckaway closed each time it read this page.");
-    commit([job.itemId], (tx) => updateJob(tx, job.itemId, { isRunning: true }));
-    running.add(job);
-    hosts.rest(job.host, HOST_GAP_MS);
-    void attempt(job)
-      .catch(onFault)
+    const { itemId } = job;
+    library.commit([itemId], (tx) => updateJob(tx, itemId, { isRunning: true }));
+    running.set(itemId, job);
+    turns.noteStart(job);
+    void attempt({ ...parts, turns, signal: stopped.signal }, job)
+      .catch(backOff)
       .finally(() => {
-        running.delete(job);
-        wakeIn(0);
+        running.delete(itemId);
+        alarm.set(0);
       });
-  }
-
-  async function attempt(job: FetchJob) {
-    const suspensionsBefore = suspensions;
-    try {
-      await work(job, stopped.signal);
-    } catch (error) {
-      if (stopped.signal.aborted || suspensions > suspensionsBefore)
-        return release(job, { dueAt: now() });
-      if (isTemporaryFailure(error))
-        return online.get() ? retryLater(job, error) : release(job, UNTIL_ONLINE);
-      onFault(error);
-      end(job, "This link couldn't be stored on the device.");
-    }
-  }
-
-  /** Being suspended or offline spends no try. */
-  function release(job: FetchJob, next: Partial<FetchJob>) {
-    commit([job.itemId], (tx) => updateJob(tx, job.itemId, { ...next, isRunning: false }));
-  }
-
-  function retryLater(job: FetchJob, failure: HttpError) {
-    if (failure.status === 429) hosts.rest(job.host, retryDelay(job, failure) ?? 0);
-    commit([job.itemId], (tx, time) => postpone(tx, job, failure, time));
-  }
-
-  function end(job: FetchJob, reason: string) {
-    commit([job.itemId], (tx) => giveUp(tx, job, reason));
   }
 
   /** The system may end a backgrounded app at any time, and that is no job's fault. */
   function followPhase() {
     const isRunning = phase.get() !== "background";
-    if (!isRunning) suspensions += 1;
-    const ids = [...running].map((job) => job.itemId);
-    commit(ids, (tx) => ids.forEach((id) => updateJob(tx, id, { isRunning })));
+    const ids = [...running.keys()];
+    library.commit(ids, (tx) => ids.forEach((id) => updateJob(tx, id, { isRunning })));
   }
 
   const subscriptions = [
-    library.changes.subscribe(() => wakeIn(0)),
+    library.changes.subscribe(() => alarm.set(0)),
     phase.subscribe(guarded(followPhase)),
     online.subscribe(guarded(() => online.get() && retryPending(library))),
   ];
   guarded(() => {
-    recoverJobs(db);
+    recoverJobs(library.db);
     retryPending(library);
   })();
 
   return () => {
     stopped.abort();
-    clearTimeout(alarm);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

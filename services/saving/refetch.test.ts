@@ -40,6 +40,14 @@ test("the user is told when the source is gone", async () => {
   expect(notices).toMatchObject([{ type: "copyKept", itemId: item.id }]);
 });
 
+test("the user is told when the copy is up to date", async () => {
+  const { save, refetch, notices } = createSaver({ [link]: articlePage() });
+
+  const { id } = await refetch(await save(link));
+
+  expect(notices).toEqual([{ type: "copyUpdated", itemId: id }]);
+});
+
 test("an article that has grown replaces the copy", async () => {
   const { save, refetch, web, library } = createSaver({ [link]: articlePage() });
   const item = await save(link);
@@ -59,6 +67,16 @@ test("a post keeps a photo that its author has since removed", async () => {
   web.serve(fakePost({ media: ["image"] }).routes);
 
   expect((await refetch(item)).media).toHaveLength(2);
+});
+
+test("a post keeps a photo that its author has since swapped for another", async () => {
+  const post = fakePost({ media: ["image"] });
+  const url = "https://files.example/other";
+  const { save, refetch, web } = createSaver({ ...post.routes, [url]: { body: "GIF89a" } });
+  const item = await save(post.link);
+  web.serve(fakePost({ fields: { media_attachments: [{ type: "image", url }] } }).routes);
+
+  expect((await refetch(item)).media).toEqual(item.media);
 });
 
 describe("a partial item", () => {

@@ -1,3 +1,4 @@
+import { updateJob } from "@/db/jobs";
 import { articlePage, page } from "@/test/fakes/Fetcher";
 import { jpeg, redirect } from "@/test/fakes/Web";
 import { createSaver } from "@/test/saving";
@@ -67,4 +68,25 @@ test("links that end at one consent page stay two items", async () => {
 
   const walled = { status: "failed", title: null, text: null };
   expect(library.homeItems().map(library.item)).toMatchObject([walled, walled]);
+});
+
+test("a text-only save that merges with a waiting full one still gets the media", async () => {
+  const { accept, save, library } = createSaver(routes);
+  updateJob(library.db, accept(link).itemId, { dueAt: null });
+
+  expect((await save(shortLink, { mediaMode: "textThumb" })).media).toHaveLength(1);
+});
+
+test("different link cards that claim one canonical URL stay two items", async () => {
+  const shop = "https://example.com/shop/item";
+  const head = `<link rel="canonical" href="${shop}">`;
+  const { save, library } = createSaver({
+    [`${shop}?sku=kettle`]: page({ title: "Copper kettle", head }),
+    [`${shop}?sku=apron`]: page({ title: "Linen apron", head }),
+  });
+
+  await save(`${shop}?sku=kettle`);
+  await save(`${shop}?sku=apron`);
+
+  expect(library.homeItems()).toHaveLength(2);
 });

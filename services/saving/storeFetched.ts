@@ -1,10 +1,11 @@
 import { type Copy, readCopy, replaceCopy } from "@/db/copies";
 import type { Database } from "@/db/database";
 import { absorb, rememberUrl } from "@/db/duplicates";
-import { findItem, findItemByUrl, type ItemRow } from "@/db/items";
-import { type FetchJob, findJob, removeJob, updateJob } from "@/db/jobs";
+import { findItem, findItemByUrl, type ItemRow, updateFetchState } from "@/db/items";
+import { type FetchJob, findJob, putFollowUp, removeJob } from "@/db/jobs";
 
-import { keepsTextOf, wouldLose } from "./compareCopies";
+import { areDifferentPages, keepsTextOf, wouldLose } from "./compareCopies";
+import { type FetchedCopy, fillGaps } from "./fillGaps";
 
 /** An item's copy, with the status that it had before it was queued. */
 function settledCopy(tx: Database, item: ItemRow): Copy | null {
@@ -21,47 +22,62 @@ function write(tx: Database, item: ItemRow, copy: Copy, savedAt: number, now: nu
   removeJob(tx, item.id);
 }
 
-/** The link led to something that is saved already. The two become one, with the better copy. */
-function storeBesideTwin(tx: Database, item: ItemRow, twin: ItemRow, fetched: Copy, now: number) {
-  const twinCopy = settledCopy(tx, twin);
-  const better = twinCopy && wouldLose(twinCopy, fetched) ? twinCopy : fetched;
+interface Twins {
+  job: FetchJob;
+  item: ItemRow;
+  twin: ItemRow;
+}
 
-  // Some sites give different pages one canonical URL. Merging those would lose a save.
-  if (better !== fetched && fetched.article && !keepsTextOf(fetched, better)) {
+/** The link led to something that is saved already. The two become one, with the better copy. */
+function storeBesideTwin(
+  tx: Database,
+  { job, item, twin }: Twins,
+  fetched: FetchedCopy,
+  now: number,
+) {
+  const twinCopy = settledCopy(tx, twin) ?? fetched;
+  const isTwinBetter = wouldLose(twinCopy, fetched);
+
+  const isStranger = twinCopy.content.status !== "failed" && areDifferentPages(fetched, twinCopy);
+  const wouldLoseText = isTwinBetter && fetched.article && !keepsTextOf(fetched, twinCopy);
+  if (isStranger || wouldLoseText) {
     const content = { ...fetched.content, canonicalUrl: item.canonicalUrl };
     return write(tx, item, { ...fetched, content }, item.savedAt, now);
   }
 
   // The lowest id survives, as it does in sync, so that every device agrees.
   const [survivor, duplicate] = item.id < twin.id ? [item, twin] : [twin, item];
+  const better = isTwinBetter ? twinCopy : fillGaps(fetched, twinCopy);
   absorb(tx, survivor, duplicate, now);
   write(tx, survivor, better, Math.min(item.savedAt, twin.savedAt), now);
+
+  const wantsMedia = item.mediaMode === "full" || twin.mediaMode === "full";
+  if (wantsMedia && better.content.mediaMode !== "full") {
+    updateFetchState(tx, survivor.id, { mediaMode: "full" });
+    putFollowUp(tx, job, survivor.id, now);
+  }
 }
 
 /** Makes a fetched copy the item's own, unless the copy that it has is better. */
 export function storeFetched(
   tx: Database,
   job: FetchJob,
-  fetched: Copy,
+  fetched: FetchedCopy,
   now: number,
-): "done" | "worse" {
+): "stored" | "worse" | "gone" {
   const item = findItem(tx, job.itemId);
   const current = item && settledCopy(tx, item);
-  if (!item || !current) return "done";
+  if (!item || !current) return "gone";
 
-  if (item.mediaMode !== fetched.content.mediaMode) {
-    // The user changed the media choice during the fetch, so the job runs again.
-    updateJob(tx, item.id, { isRunning: false });
-    return "done";
-  }
-  if (wouldLose(current, fetched)) return "worse";
+  const filled = { ...fetched, ...fillGaps(fetched, current) };
+  if (wouldLose(current, filled)) return "worse";
 
-  const { canonicalUrl } = fetched.content;
+  const { canonicalUrl } = filled.content;
   const hasMoved = canonicalUrl !== null && canonicalUrl !== item.canonicalUrl;
   if (hasMoved && item.canonicalUrl) rememberUrl(tx, item.id, item.canonicalUrl);
 
   const twin = hasMoved ? findItemByUrl(tx, canonicalUrl) : undefined;
-  if (twin) storeBesideTwin(tx, item, twin, fetched, now);
-  else write(tx, item, fetched, item.savedAt, now);
-  return "done";
+  if (twin) storeBesideTwin(tx, { job, item, twin }, filled, now);
+  else write(tx, item, filled, item.savedAt, now);
+  return "stored";
 }

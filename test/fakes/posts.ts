@@ -5,6 +5,8 @@ interface Post {
   text?: string;
   date?: string;
   media?: ("image" | "video")[];
+  /** Fields of the server's answer, in place of the usual ones. */
+  fields?: object;
 }
 
 /** A post on an invented Mastodon server: its link, and the routes that serve it and its media. */
@@ -13,6 +15,7 @@ export function fakePost({
   text = "Low tide",
   date = "2024-05-04",
   media = [],
+  fields,
 }: Post = {}) {
   const link = `https://social.example/@fern/${id}`;
   const routes: Record<string, Route> = {};
@@ -30,6 +33,7 @@ export function fakePost({
     content: `<p>${text}</p>`,
     created_at: `${date}T12:00:00Z`,
     media_attachments: attachments,
+    ...fields,
   });
   return { link, routes };
 }

@@ -1,5 +1,9 @@
+import { listImports } from "@/db/imports";
+import { nextDueJob } from "@/db/jobs";
 import { feedIdsOf } from "@/db/memberships";
+import { cancelImport } from "@/services/import/runImports";
 import { deleteItem, moveToFeeds, purgeItems } from "@/services/library/items";
+import { importInto } from "@/test/imports";
 
 import { createHousehold } from "./devices";
 import { finishFetch, saveLink } from "./edits";
@@ -47,6 +51,38 @@ test("two different articles that claim one canonical URL both stay", async () =
   await syncBoth();
 
   expect([phone.homeItems().length, tablet.homeItems().length]).toEqual([2, 2]);
+});
+
+test("two different link cards that claim one canonical URL both stay", async () => {
+  const { phone, tablet, syncBoth } = createHousehold();
+  phone.addItem({ canonicalUrl: sourceUrl, kind: "link", title: "Copper kettle" });
+  tablet.addItem({ canonicalUrl: sourceUrl, kind: "link", title: "Linen apron" });
+
+  await syncBoth();
+
+  expect([phone.homeItems().length, tablet.homeItems().length]).toEqual([2, 2]);
+});
+
+test("a pending save that merges into another device's is still fetched at once", async () => {
+  const { phone, tablet, syncBoth } = createHousehold();
+  tablet.addItem({ id: "0", sourceUrl, status: "pending" });
+  saveLink(phone, sourceUrl);
+
+  await syncBoth();
+
+  expect(nextDueJob(phone.db, phone.now())).toMatchObject({ itemId: "0", importId: null });
+});
+
+test("cancelling an import spares a link that another device saved too", async () => {
+  const { phone, tablet, syncBoth } = createHousehold();
+  await importInto(phone, sourceUrl);
+  tablet.addItem({ id: "z", sourceUrl, status: "pending" });
+  await syncBoth();
+
+  await cancelImport(phone, listImports(phone.db)[0].id);
+  await syncBoth();
+
+  expect(tablet.homeItems()).toHaveLength(1);
 });
 
 test("a change made to a duplicate after it merged elsewhere reaches the survivor", async () => {

@@ -2,7 +2,7 @@ import { bareCopy, type ItemContent, readCopy, replaceCopy } from "@/db/copies";
 import { findJob } from "@/db/jobs";
 import type { Library } from "@/services/library/library";
 import { acceptLink } from "@/services/saving/acceptLink";
-import { giveUp } from "@/services/saving/retries";
+import { giveUp } from "@/services/saving/endJob";
 import { storeFetched } from "@/services/saving/storeFetched";
 
 /** Saves a link, which stays pending. */
@@ -30,12 +30,12 @@ export function finishFetch(
     const remoteUrl = "https://example.com/picture.jpg";
     const files = picture ? [{ path: picture, bytes: 7, remoteUrl, isOnDevice: true }] : [];
     if (storeFetched(tx, job, { ...copy, files }, now) === "worse")
-      giveUp(tx, job, "It has changed.");
+      giveUp(tx, id, "It has changed.");
   });
 }
 
 export function failFetch(library: Library, id: string) {
-  library.commit([id], (tx) => giveUp(tx, findJob(tx, id)!, "The page is gone."));
+  library.commit([id], (tx) => giveUp(tx, id, "The page is gone."));
 }
 
 /** As the composer does. */

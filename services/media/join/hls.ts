@@ -11,8 +11,8 @@ import { limits } from "@/lib/limits";
 import { parseWebUrl } from "@/lib/links";
 import { HttpError } from "@/services/http/HttpError";
 import type { DownloadParts } from "@/services/media/download";
+import { mediaFailures } from "@/services/media/failures";
 
-import { joinFailures } from "./failures";
 import type { PartFiles } from "./partFiles";
 
 /** Playlists often state a peak rate as if it were the average, so only a wide miss is refused. */
@@ -41,7 +41,7 @@ export function hlsSource(tools: DownloadParts, parts: PartFiles, url: string): 
 }
 
 async function estimatedBytes(track: InputVideoTrack): Promise<number> {
-  if (await track.isLive()) throw joinFailures.live();
+  if (await track.isLive()) throw mediaFailures.liveStream();
   const bitsPerSecond = (await track.getAverageBitrate()) ?? (await track.getBitrate()) ?? 0;
   return (bitsPerSecond / 8) * ((await track.getDurationFromMetadata()) ?? 0);
 }
@@ -59,5 +59,5 @@ export async function chooseVariant(input: Input): Promise<InputVideoTrack> {
     const margin = variant === variants.at(-1) ? ESTIMATE_MARGIN : 1;
     if ((await estimatedBytes(variant)) <= limits.joinedVideoBytes * margin) return variant;
   }
-  throw variants.length > 0 ? joinFailures.tooLarge() : joinFailures.unreadable();
+  throw variants.length > 0 ? mediaFailures.streamTooLarge() : mediaFailures.unreadableVideo();
 }

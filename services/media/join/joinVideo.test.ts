@@ -122,7 +122,7 @@ test.each<[string, Record<string, Route>, string]>([
   ["a live stream", { "both.m3u8": playlist("#EXTINF:1,", "both-0.m2ts") }, "live stream"],
   ["a refused playlist", { "both.m3u8": { status: 403 } }, "HTTP 403"],
   ["a login page for a playlist", { "both.m3u8": html("<h1>Sign in</h1>") }, "can't be kept"],
-  ["a missing segment", { "both-1.m2ts": { status: 404 } }, "HTTP 404"],
+  ["a missing segment", { "both-1.m2ts": { status: 404 } }, "would not send"],
   ["a login page for a segment", { "both-1.m2ts": html("<h1>Sign in</h1>") }, "can't be kept"],
   ["a lost connection", { "both-1.m2ts": unreachable }, "couldn't be reached"],
 ])("%s fails with its reason and leaves no parts", async (_name, routes, reason) => {

@@ -4,8 +4,8 @@ import pLimit from "p-limit";
 import type { RemoteMedia } from "@/services/capture/capture";
 import { HttpError } from "@/services/http/HttpError";
 import type { DownloadParts } from "@/services/media/download";
+import { mediaFailures } from "@/services/media/failures";
 
-import { joinFailures } from "./failures";
 import { chooseVariant, hlsSource } from "./hls";
 import { createPartFiles } from "./partFiles";
 import { type Tracks, writeMp4 } from "./writeMp4";
@@ -20,7 +20,7 @@ async function streamTracks(stream: Input): Promise<Tracks> {
 
 async function fileTracks(file: Input): Promise<Tracks> {
   const picture = await file.getPrimaryVideoTrack();
-  if (!picture) throw joinFailures.unreadable();
+  if (!picture) throw mediaFailures.unreadableVideo();
   return { picture, sound: null };
 }
 
@@ -55,6 +55,6 @@ async function join(tools: DownloadParts, video: RemoteMedia, path: string): Pro
  */
 export function joinVideo(tools: DownloadParts, video: RemoteMedia, path: string): Promise<void> {
   return oneAtATime(join, tools, video, path).catch((error: unknown) => {
-    throw error instanceof HttpError ? error : joinFailures.unreadable();
+    throw error instanceof HttpError ? error : mediaFailures.unreadableVideo();
   });
 }

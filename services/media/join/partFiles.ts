@@ -4,8 +4,7 @@ import pLimit from "p-limit";
 import { limits, MB } from "@/lib/limits";
 import { createPacer } from "@/lib/pacer";
 import { download, type DownloadParts } from "@/services/media/download";
-
-import { joinFailures } from "./failures";
+import { mediaFailures } from "@/services/media/failures";
 
 /** The pieces of one video, each downloaded once to a temporary file. */
 export interface PartFiles {
@@ -28,7 +27,7 @@ export function createPartFiles(tools: DownloadParts, folder: string): PartFiles
   async function fetchPart(url: string, path: string): Promise<Part> {
     const size = await download(tools, url, path, limits.joinedVideoBytes);
     totalSize += size;
-    if (totalSize > limits.joinedVideoBytes) throw joinFailures.tooLarge();
+    if (totalSize > limits.joinedVideoBytes) throw mediaFailures.streamTooLarge();
     return { path, size };
   }
 

@@ -13,9 +13,8 @@ import {
 } from "mediabunny";
 
 import { MB } from "@/lib/limits";
+import { mediaFailures } from "@/services/media/failures";
 import type { OpenFile } from "@/services/seams";
-
-import { joinFailures } from "./failures";
 
 export interface Tracks {
   picture: InputVideoTrack;
@@ -35,7 +34,7 @@ async function openLane(
 ): Promise<Lane> {
   const packets = new EncodedPacketSink(track);
   let next = await packets.getFirstKeyPacket();
-  if (!next) throw joinFailures.unreadable();
+  if (!next) throw mediaFailures.unreadableVideo();
   return {
     nextTime: () => next?.timestamp ?? Infinity,
     async copyNext(startTime) {
@@ -48,7 +47,7 @@ async function openLane(
 
 async function addPicture(output: Output, track: InputVideoTrack): Promise<Lane> {
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
-  if (!codec || !decoderConfig) throw joinFailures.unreadable();
+  if (!codec || !decoderConfig) throw mediaFailures.unreadableVideo();
   const source = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(source, { rotation: await track.getRotation() });
   return openLane(track, (packet) => source.add(packet, { decoderConfig }));
@@ -56,7 +55,7 @@ async function addPicture(output: Output, track: InputVideoTrack): Promise<Lane>
 
 async function addSound(output: Output, track: InputAudioTrack): Promise<Lane> {
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
-  if (!codec || !decoderConfig) throw joinFailures.unreadable();
+  if (!codec || !decoderConfig) throw mediaFailures.unreadableVideo();
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
   return openLane(track, (packet) => source.add(packet, { decoderConfig }));

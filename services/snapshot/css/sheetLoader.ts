@@ -28,7 +28,7 @@ export function createSheetLoader(
     if (importers.includes(url) || sheetsRead >= MAX_SHEETS) return [];
     sheetsRead += 1;
     const sheet = await readStylesheet(url);
-    if (!sheet || isWebPage(sheet.text) || sheet.text.length > lengthLeft) return [];
+    if (!sheet || sheet.text.length > lengthLeft) return [];
     lengthLeft -= sheet.text.length;
     await yieldToScreen();
     return flatten(splitCss(sheet.text, sheet.url, usage), [...importers, url]);
@@ -43,6 +43,3 @@ export function createSheetLoader(
 
   return { flatten: (pieces) => flatten(pieces, []), sheetsRead: () => sheetsRead };
 }
-
-/** Some sites answer for a missing sheet with their home page. */
-const isWebPage = (text: string) => /^\s*<(?:!doctype|html)/i.test(text);
