@@ -7,7 +7,7 @@ import { readDeviceId } from "./sync/state";
 
 export type Feed = typeof feeds.$inferSelect;
 export type FeedOptions = Pick<Feed, "name" | "kinds" | "sortField" | "sortDir" | "hiddenFromHome">;
-export type FeedSource = Pick<Feed, "localFolderBookmark" | "localFolderName">;
+type FeedSource = Pick<Feed, "localFolderBookmark" | "localFolderName">;
 /** All that the feed editor sets. */
 export type FeedFields = FeedOptions & FeedSource & Pick<Feed, "locked">;
 

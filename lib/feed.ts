@@ -4,7 +4,7 @@ import type { ItemKind } from "./item";
 export const HOME_FEED_ID = "home";
 
 export const sortFields = ["savedAt", "postedAt"] as const;
-export type SortField = (typeof sortFields)[number];
+type SortField = (typeof sortFields)[number];
 
 export const sortDirs = ["desc", "asc"] as const;
 export type SortDir = (typeof sortDirs)[number];

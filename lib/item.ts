@@ -10,7 +10,6 @@ export const itemKinds = [
 export type ItemKind = (typeof itemKinds)[number];
 
 export const itemStatuses = ["pending", "saved", "partial", "failed"] as const;
-export type ItemStatus = (typeof itemStatuses)[number];
 
 /** `textThumb` keeps one small picture and no other media. */
 export const mediaModes = ["full", "textThumb"] as const;

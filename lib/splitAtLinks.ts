@@ -1,6 +1,6 @@
 import { findLinks } from "./links";
 
-export interface TextPart {
+interface TextPart {
   text: string;
   link?: string;
 }

@@ -15,7 +15,7 @@ import {
 
 // Unlike an edit, these writes keep the stamps that they are given.
 
-export interface Membership {
+interface Membership {
   feedId: string;
   isMember: boolean;
   updatedAt: number;

@@ -4,7 +4,7 @@ import type { Device, Files } from "@/services/seams";
 import { createItemFolders, type ItemFolders } from "@/services/storage/itemFolders";
 
 /** The items whose cards a change affects. Any change may affect any list or count. */
-export type Touched = readonly string[] | "everything";
+type Touched = readonly string[] | "everything";
 
 /** The user's saves: the database, the files beside it, and word of each change to them. */
 export interface Library {

@@ -19,7 +19,7 @@ import type { Library } from "@/services/library/library";
 
 type Content = Pick<Draft, "richText" | "feedIds" | "media" | "links">;
 
-export interface DraftTarget {
+interface DraftTarget {
   /** The post to edit, or null for a new one. */
   itemId: string | null;
   /** Where a new post goes. */

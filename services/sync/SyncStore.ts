@@ -1,7 +1,7 @@
 import type { LibraryRecord } from "@/services/records/record";
 
 /** Records that travel together. A batch is written once, and is read whole or not at all. */
-export interface Batch {
+interface Batch {
   id: string;
   records: LibraryRecord[];
 }

@@ -12,7 +12,7 @@ import type { Arrival, Listing } from "./SyncStore";
 /** How long the device that saved a pending item has to fetch it before this one tries. */
 const FETCH_HEAD_START_MS = millisecondsInHour;
 
-export type Reception = "merged" | "incomplete" | "unreadable" | "discarded";
+type Reception = "merged" | "incomplete" | "unreadable" | "discarded";
 
 async function receiveBatch({ library, store }: Pass, arrival: Arrival): Promise<Reception> {
   const values = await arrival.read();

@@ -14,7 +14,7 @@ const LONGEST_RETRY_MS = 15 * millisecondsInMinute;
 
 export type SyncProblem = "unreachable" | "refused" | "storageFull" | "unreadable";
 
-export interface RunResult {
+interface RunResult {
   problem: SyncProblem | null;
   /** Set while files are on their way: neither kind of cloud says when they have come. */
   retryInMs?: number;

@@ -1,6 +1,6 @@
 import type { Depth } from "./syncOnce";
 
-export interface Schedule {
+interface Schedule {
   /** Asks for a run, now or after a delay. Requests that wait together become one run. */
   request(depth: Depth, delayMs: number): void;
   /** Stops the run in progress, and drops every request. */

@@ -18,7 +18,7 @@ import type { SyncStore } from "./SyncStore";
 /** A quick sync lists the cloud's media only if records arrived, so it costs what the change does. */
 export type Depth = "quick" | "full";
 
-export interface SyncOutcome {
+interface SyncOutcome {
   /** The store lists files that have not reached this device whole. */
   awaitsFiles: boolean;
   /** Some records are damaged, or come from a newer version of the app. */

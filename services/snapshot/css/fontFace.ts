@@ -2,7 +2,7 @@ import parseValue from "postcss-value-parser";
 
 import { addressIn, BRACKETS } from "./values";
 
-export interface FontFace {
+interface FontFace {
   /** Its declarations apart from `src`, each ending in a semicolon. */
   descriptors: string;
   unicodeRange?: string;

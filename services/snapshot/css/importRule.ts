@@ -2,7 +2,7 @@ import parseValue, { type Node } from "postcss-value-parser";
 
 import { addressIn, isCallTo } from "./values";
 
-export interface ImportRule {
+interface ImportRule {
   address?: string;
   /** The rules to nest the imported sheet in, outermost first, such as "@media print". */
   conditions: string[];

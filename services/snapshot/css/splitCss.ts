@@ -8,7 +8,7 @@ import { readImportRule } from "./importRule";
 import type { PageUsage } from "./pageUsage";
 import { addressIn, BRACKETS, STRING } from "./values";
 
-export interface ImportedSheet {
+interface ImportedSheet {
   url: string;
   role: "sheet";
 }
