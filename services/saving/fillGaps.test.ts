@@ -137,6 +137,21 @@ describe("a re-fetched article's snapshot", () => {
     expect(readCopy(library.db, id).files).toEqual(files);
   });
 
+  test("gains its pictures after a text-only save, though the page is a little shorter", async () => {
+    const withNote = (note: string) =>
+      articlePage({
+        head: "<style>p{background:url(/dead.jpg)}</style>",
+        body: `<img src="/sand.jpg"><p>${"The tide goes out, and in. ".repeat(200)}${note}</p>`,
+      });
+    const { save, web, library } = createSaver({ ...styled, [link]: withNote("Go. ".repeat(80)) });
+    await save(link, { mediaMode: "textThumb" });
+    web.serve({ [link]: withNote("") });
+
+    const { id, media } = await save(link, { mediaMode: "full" });
+
+    expect(await snapshotOf(library, id)).toContain(media[0].localPath);
+  });
+
   test("gains the styles that it lacked", async () => {
     const { save, refetch, web, library } = createSaver({ ...styled, [sheet]: notFound });
     const { id } = await save(link);

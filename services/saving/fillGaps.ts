@@ -6,6 +6,9 @@ export interface FetchedCopy extends Copy {
   lacksPageAssets?: boolean;
 }
 
+/** Pages differ a little at each visit. */
+const NEARLY_AS_LARGE = 0.9;
+
 const countKept = (media: Media[]) => media.filter((asset) => asset.localPath).length;
 
 /** Goes by place, not by address, since many sites sign their addresses anew for each visit. */
@@ -84,7 +87,9 @@ function hasPoorerSnapshot(fetched: FetchedCopy, held: Copy): boolean {
     files.find(({ path }) => path === article?.snapshotHtmlPath)?.bytes ?? 0;
   if (sizeOf(held) === 0) return false;
   if (!fetched.lacksPageAssets) return sizeOf(fetched) === 0;
-  return sizeOf(fetched) < sizeOf(held) || fetched.files.length < held.files.length;
+  const filesGained = fetched.files.length - held.files.length;
+  if (filesGained > 0) return sizeOf(fetched) < sizeOf(held) * NEARLY_AS_LARGE;
+  return filesGained < 0 || sizeOf(fetched) < sizeOf(held);
 }
 
 /** The fetched copy, with whatever it lacks taken from the one that the library holds. */
