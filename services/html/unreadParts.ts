@@ -1,4 +1,5 @@
 import type { Element } from "domhandler";
+import { prevElementSibling } from "domutils";
 
 import { names } from "./nodes";
 
@@ -40,14 +41,17 @@ function isUnread(element: Element, open: Element[]): boolean {
     case "ul":
       return open.slice(-2).some((list) => MENU.test(labelOf(list))) && !isInContent(open);
     case "aside":
+      return !mayBeNote(element, open) && prevElementSibling(element)?.name !== "p";
     case "footer":
-      return !NOTE.test(labelOf(element)) && !isInContent(open);
+      return !mayBeNote(element, open);
     default:
       return true;
   }
 }
 
 const isInContent = (open: Element[]) => open.some(({ name }) => CONTENT.has(name));
+const mayBeNote = (element: Element, open: Element[]) =>
+  NOTE.test(labelOf(element)) || isInContent(open);
 
 /** Where parsing goes on: at the end tag of the innermost open element, if that one is unread. */
 export function skipUnread(html: string, position: number, open: Element[]): number {

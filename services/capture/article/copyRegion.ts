@@ -4,10 +4,8 @@ import {
   BLOCKS,
   createElement,
   elementsNamed,
-  HEADINGS,
   holds,
   isBlank,
-  isNamed,
   names,
   pathOf,
 } from "@/services/html/nodes";
@@ -20,6 +18,7 @@ import type { ArticlePlace } from "./locateArticle";
 import type { TextMeasures } from "./measureText";
 import { copyPicture, isPicture, PICTURE } from "./pictures";
 import { TAKEN_WHOLE } from "./runReadability";
+import { isWidget } from "./widgets";
 
 /** Those that the Reader shows, and those by which later steps tell what an element is. */
 const ATTRIBUTES = names("class colspan dir display href id lang rowspan start summary type");
@@ -51,7 +50,7 @@ export function copyRegion(nodes: ChildNode[], { place, measures, baseUrl }: Sur
     if (isPicture(node)) return copyPicture(node, baseUrl) ?? [];
     if (EMBEDS.has(node.name)) return linkToEmbed(node, baseUrl) ?? [];
     if (node.name === "pre") return copyCode(node);
-    if (node.name === "noscript" || isControl(node)) {
+    if (node.name === "noscript" || isWidget(node, measures)) {
       return elementsNamed(node, "img").flatMap((image) => copy(image, isInWhole));
     }
 
@@ -111,14 +110,6 @@ function asArticle(children: ChildNode[], isInnermost: boolean): Element {
 function asSupplement(original: Element, children: ChildNode[]): Element {
   const copy = createElement(original.name === "aside" ? "div" : original.name, {}, children);
   return createElement("div", { [TAKEN_WHOLE]: "" }, [copy]);
-}
-
-/** A button may also be a heading that folds its section, or a word that explains itself. */
-function isControl({ name, parent, prev, next }: Element): boolean {
-  if (name !== "button") return false;
-  const textsBeside = [prev, next].filter((node) => node && !isBlank(node));
-  const isHeading = isNamed(parent, HEADINGS) && textsBeside.length === 0;
-  return !isHeading && textsBeside.filter((node) => node && isText(node)).length < 2;
 }
 
 /** A table with the whole article in one cell only lays out the page. */

@@ -4,7 +4,7 @@ import { prependChild } from "domutils";
 
 import { yieldToScreen } from "@/lib/yieldToScreen";
 import { metaContents } from "@/services/capture/page/metaTags";
-import { chooseTitle, isAmong, siteNameTest } from "@/services/capture/page/title";
+import { chooseTitle, siteNameTest } from "@/services/capture/page/title";
 import { treeToText } from "@/services/html/htmlToText";
 import {
   createElement,
@@ -62,12 +62,11 @@ export async function extractArticle(page: ParsedPage): Promise<ExtractedArticle
 
 async function extractShown(page: ParsedPage): Promise<ExtractedArticle | null> {
   await yieldToScreen();
-  const headlines = page.elements.filter(({ name }) => name === "h1");
   const { body, start, container } = await findBody(page);
   await yieldToScreen();
 
   const siteNames = metaContents(page, "og:site_name");
-  const headings = headlines.map(textOf);
+  const headings = page.elements.filter(({ name }) => name === "h1").map(textOf);
   const declared = [...metaContents(page, "og:title"), page.title];
   const title = chooseTitle(declared, headings, siteNameTest(page.url, siteNames)) ?? headings[0];
   // A page's only first-level heading is its title too, in other words.
@@ -81,8 +80,7 @@ async function extractShown(page: ParsedPage): Promise<ExtractedArticle | null> 
   if (listsOtherStories(body, bodyWords, page)) return null;
   await yieldToScreen();
 
-  const headline = headlines.find((heading) => isAmong(textOf(heading), titles));
-  const standfirst = headline && missingStandfirst(body, page, headline);
+  const standfirst = missingStandfirst(body, page);
   if (standfirst) prependChild(body, createElement("p", {}, [new Text(standfirst)]));
   addLeadPhoto(body, page, start);
   const text = standfirst ? `${standfirst}\n\n${bodyText}` : bodyText;

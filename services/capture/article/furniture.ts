@@ -29,6 +29,7 @@ const TRIMMINGS = names(`
 const NOTES = names(
   "admonition callout endnotes footnote footnotes ingredients note sidenote tip warning",
 );
+const FOLDED_TEXTS = names("content more readmore");
 const PULL_QUOTES = names("pull pullquote quote");
 const PHOTO_FRAMES = names("modal popup share sharing");
 const WRITER = names("author avatar byline");
@@ -37,16 +38,23 @@ const PHOTO_WIDTH = 400;
 const OPENING_NODES = 6;
 
 /** Whether a browser shows none of the element's text. */
-export function isUnseen({ name, attribs }: Element): boolean {
+export function isUnseen(element: Element): boolean {
+  const { name, attribs } = element;
   if (UNSEEN_TAGS.has(name)) return true;
   // Pages hide themselves whole until their scripts have run.
   if (name === "html" || name === "body") return false;
-  if (attribs.style && HIDING_STYLE.test(attribs.style)) return true;
+  if (attribs.style && HIDING_STYLE.test(attribs.style)) return !isFoldedText(element);
   if (attribs["aria-hidden"] === "true") return name !== "img";
   // React streams the late parts of a page in hidden blocks "S:0", "S:1"… and then shows them.
   const isShownLater =
     attribs.id?.startsWith("S:") || attribs.hidden === "until-found" || attribs.role === "tabpanel";
   return attribs.hidden !== undefined && !isShownLater;
+}
+
+/** Paragraphs that a script shows once it has run, or at a tap on "Read more". */
+function isFoldedText(element: Element): boolean {
+  const paragraphs = openingOf(element).filter(({ name }) => name === "p" || name === "section");
+  return paragraphs.length > 1 && isLabelled(element, FOLDED_TEXTS);
 }
 
 export function isNote(element: Element): boolean {

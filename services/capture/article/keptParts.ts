@@ -1,14 +1,6 @@
 import { isTag, isText, type ChildNode, type Element } from "domhandler";
 
-import {
-  ancestorsOf,
-  BLOCKS,
-  HEADINGS,
-  holds,
-  isNamed,
-  names,
-  pathOf,
-} from "@/services/html/nodes";
+import { ancestorsOf, BLOCKS, HEADINGS, holds, names, pathOf } from "@/services/html/nodes";
 
 import { isForScreenReadersOrPrint, isFurniture, isPhotoFrame, isTrimming } from "./furniture";
 import type { ArticlePlace } from "./locateArticle";
@@ -17,9 +9,6 @@ import { PICTURE } from "./pictures";
 
 const MAX_TRIMMING_PROSE = 400;
 const MIN_SENTENCE_LENGTH = 30;
-const MIN_HOVER_CARD_LENGTH = 120;
-const MIN_HOVER_CARD_LINKS = 3;
-const LINK = names("a");
 /** Their labels describe their content, as with a table's column of dates. */
 const ALWAYS_KEPT = names("body html tbody td tfoot th thead tr");
 const STRUCTURED = names("blockquote ol pre table");
@@ -44,13 +33,6 @@ export function keptPartsTest(
     return sizeOf(parent).own - ownShare >= MIN_SENTENCE_LENGTH;
   }
 
-  /** Headlines that run together inside a line are a card that opens when a name is pointed at. */
-  function isHoverCard(element: Element): boolean {
-    const { all, linked } = sizeOf(element);
-    if (element.name !== "span" || linked < MIN_HOVER_CARD_LENGTH || linked < all) return false;
-    return element.children.filter((child) => isNamed(child, LINK)).length >= MIN_HOVER_CARD_LINKS;
-  }
-
   function isAwayFromText(element: Element): boolean {
     return holder !== undefined && !pathOf(element).some((outer) => texts.has(outer));
   }
@@ -66,7 +48,7 @@ export function keptPartsTest(
   return (element) => {
     const { name, parent } = element;
     if (spine.has(element) || ALWAYS_KEPT.has(name)) return true;
-    if (isForScreenReadersOrPrint(element) || isHoverCard(element)) return false;
+    if (isForScreenReadersOrPrint(element)) return false;
     if (parent && isTag(parent)) {
       if (isWithinSentence(element, parent)) return true;
       if (isStray(element, parent)) return false;

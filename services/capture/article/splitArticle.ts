@@ -1,8 +1,10 @@
 import { isTag, type Element } from "domhandler";
+import { prevElementSibling } from "domutils";
 
-import { names } from "@/services/html/nodes";
+import { elementsNamed, HEADINGS, holds, names } from "@/services/html/nodes";
 
 import { isLongText, type Block } from "./blocks";
+import { isTrimming } from "./furniture";
 import { isLabelled } from "./labels";
 
 /** How far up the blocks of one article may have their common ancestor. */
@@ -20,7 +22,7 @@ export function findParts(
   const isTwin = ({ path }: Block) =>
     isSameMake(path, corePath, aroundHeadline) || isInSameThread(path, corePath, aroundHeadline);
   const isSection = (block: Block) =>
-    (isLongText(block) || hasSubheading(block)) && isInSameArticle(block.path, corePath);
+    (isLongText(block) || isHeadedSection(block)) && isInSameArticle(block.path, corePath);
   return [
     ...blocks.filter((block) => isTwin(block) || isSection(block)),
     ...loneWrappers.filter((wrapper) => wrapper.element !== corePath[0] && isTwin(wrapper)),
@@ -49,19 +51,28 @@ function isInSameThread(
   corePath: Element[],
   aroundHeadline: Set<Element>,
 ): boolean {
-  const [block, core] = [path[0], corePath[0]];
-  const classes = core?.attribs.class;
-  if (!core || !classes || block?.attribs.class !== classes) return false;
+  const [block] = path;
+  if (!block?.attribs.class || block.attribs.class !== corePath[0]?.attribs.class) return false;
 
-  const headedPartOf = (outers: Element[]) => outers.find((outer) => aroundHeadline.has(outer));
-  const thread = headedPartOf(corePath);
-  if (!thread || thread !== headedPartOf(path)) return false;
-  const entry = corePath.slice(0, corePath.indexOf(thread));
-  return entry.some((outer) => outer.name === "article" || isLabelled(outer, ENTRIES));
+  const threadOf = (outers: Element[]) => outers.find((outer) => aroundHeadline.has(outer));
+  const isEntry = (outer: Element) =>
+    !aroundHeadline.has(outer) && (outer.name === "article" || isLabelled(outer, ENTRIES));
+  const thread = threadOf(corePath);
+  if (!thread || thread !== threadOf(path)) return false;
+  return corePath.some(isEntry) && path.some(isEntry) && !followsLinkedHeading(block);
 }
 
-function hasSubheading({ element, prose }: Block): boolean {
-  return prose >= MIN_SECTION_PROSE && element.children.find(isTag)?.name === "h2";
+/** As the summary of another story does. */
+function followsLinkedHeading(block: Element): boolean {
+  const before = prevElementSibling(block);
+  if (!before || !holds(before, HEADINGS)) return false;
+  const links = [before, ...elementsNamed(before, "a")];
+  return links.some(({ attribs }) => attribs.href?.includes("#") === false);
+}
+
+function isHeadedSection({ element, prose }: Block): boolean {
+  const isHeaded = element.children.find(isTag)?.name === "h2";
+  return isHeaded && prose >= MIN_SECTION_PROSE && !isTrimming(element);
 }
 
 /** The tag and the first class. Later classes tend to be variations, such as "drop-cap". */

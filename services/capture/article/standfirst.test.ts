@@ -25,3 +25,9 @@ test("a standfirst within the text is not repeated", async () => {
 
   expect(await cleanHtmlOf(`<article><h1>Tide pools</h1>${text}</article>`)).toBe(text);
 });
+
+test("the motto under the site's name is no standfirst", async () => {
+  const body = `<header><h1>Example</h1><p>${standfirst}</p></header><article>${prose()}</article>`;
+
+  expect(await cleanHtmlOf(body)).toBe(prose());
+});

@@ -2,7 +2,7 @@ import type { Element } from "domhandler";
 import { nextElementSibling } from "domutils";
 
 import { metaContents } from "@/services/capture/page/metaTags";
-import { isAmong } from "@/services/capture/page/title";
+import { isAmong, siteNameTest, titleParts } from "@/services/capture/page/title";
 import { BLOCKS, holds, names, pathOf, textOf } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
@@ -21,16 +21,22 @@ const MAX_LENGTH = 600;
 const NEAR = 30;
 
 /** The lines under the headline, unless the body has them already. */
-export function missingStandfirst(
-  body: Element,
-  page: ParsedPage,
-  headline: Element,
-): string | undefined {
-  const standfirst = findStandfirst(page, headline);
+export function missingStandfirst(body: Element, page: ParsedPage): string | undefined {
+  const headline = findHeadline(page);
+  const standfirst = headline && findStandfirst(page, headline);
   if (!standfirst) return undefined;
   const text = textOf(standfirst);
   const isInBody = body.children.slice(0, NEAR).some((block) => textOf(block).includes(text));
   return isInBody ? undefined : text;
+}
+
+/** A heading may also be the site's name, with its motto under it. */
+function findHeadline(page: ParsedPage): Element | undefined {
+  const [, ...afterTitle] = titleParts(page.title ?? "");
+  const declared = metaContents(page, "og:site_name");
+  const isSiteName = siteNameTest(page.url, declared.length > 0 ? declared : afterTitle);
+  const headings = page.elements.filter(({ name }) => name === "h1").slice(0, 2);
+  return headings.find((heading) => textOf(heading) !== "" && !isSiteName(textOf(heading)));
 }
 
 function findStandfirst(page: ParsedPage, headline: Element): Element | undefined {

@@ -23,8 +23,8 @@ export function findSupplements(
 
   function isCalledSupplement(element: Element): boolean {
     const { name, attribs } = element;
-    const label = attribs.class ?? attribs.id ?? "";
-    return BOXES.has(name) && SUPPLEMENT.test(label) && !spine.has(element);
+    if (!BOXES.has(name)) return false;
+    return SUPPLEMENT.test(attribs.class ?? attribs.id ?? "") && !spine.has(element);
   }
 
   /** A photo with a link around or beside it belongs to another story. */

@@ -12,6 +12,7 @@ test.each([
     `<div class="bg-sidebar pt-[var(--nav)] overflow-hidden">${kept}</div>`,
   ],
   ["a digression", `<aside>${kept}</aside>`],
+  ["text folded behind Read more", `<div class="more" style="display:none">${kept}${kept}</div>`],
   ["a closed tab", '<div role="tabpanel" hidden><pre>Kept</pre></div>'],
   ["a heading that is a button", "<h2><button>Kept</button></h2>"],
   ["a word that is a button", "<p>The <button>Kept</button> lives here.</p>"],
@@ -53,6 +54,13 @@ test("keeps a question above a longer answer", async () => {
   const answer = `<div class="answer"><div class="words">${prose("Yes", 8)}</div></div>`;
 
   expect(await cleanHtmlOf(`${headline}${question}<div>${answer}</div>`)).toContain("Kept");
+});
+
+test("does not take the summaries of other stories for a thread", async () => {
+  const story = `<article><div class="words">${prose("The tide", 8)}</div></article>`;
+  const card = `<article><h3><a href="/crabs">Crabs</a></h3><div class="words">${paragraph("Junk")}</div></article>`;
+
+  expect(await cleanHtmlOf(`${headline}${story}<div>${card}</div>`)).not.toContain("Junk");
 });
 
 test("keeps a live blog's short entries beside a long one", async () => {

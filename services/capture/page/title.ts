@@ -37,7 +37,9 @@ function withoutSiteName(title: string, isSiteName: (text: string) => boolean): 
 
 /** Case and punctuation aside, since a heading often has finer quotes than the title. */
 export function isAmong(text: string, others: string[]): boolean {
-  return lettersOf(text) !== "" && others.map(lettersOf).includes(lettersOf(text));
+  // Punctuation never makes up half of a title, so most texts need no closer look.
+  const alike = others.filter(({ length }) => length < text.length * 2 && text.length < length * 2);
+  return alike.some((other) => lettersOf(other) === lettersOf(text)) && lettersOf(text) !== "";
 }
 
 /** The start of a title that the page also shows as a heading, which leaves out any section. */

@@ -32,7 +32,7 @@ const asGuest = { headers: { "X-Frontend-ID": "6", "X-Frontend-Version": "0" } }
 
 /** Live broadcasts (lv), illustrations (im) and comics (mg) share the short host. */
 const videoId = /^(?!lv|im|mg)([a-z]{2})?\d+$/;
-const nameInTitle = /^(?!ニコニコ(?:動画)?$)(.+?)(?: - ニコニコ.*)?$/;
+const nameInTitle = /^(?!ニコニコ(?:動画)?$)(.+?)(?: - ニコニコ.*)?$/s;
 
 const watchSchema = shape({
   data: shape({
