@@ -81,13 +81,15 @@ function knownCounts({ counts }: ItemContent) {
   );
 }
 
+const countDownloads = ({ files }: Copy) => files.filter((file) => file.remoteUrl).length;
+
 /** A snapshot holds its styles, so one that lost a sheet is smaller. */
 function hasPoorerSnapshot(fetched: FetchedCopy, held: Copy): boolean {
   const sizeOf = ({ files, article }: Copy) =>
     files.find(({ path }) => path === article?.snapshotHtmlPath)?.bytes ?? 0;
   if (sizeOf(held) === 0) return false;
   if (!fetched.lacksPageAssets) return sizeOf(fetched) === 0;
-  const filesGained = fetched.files.length - held.files.length;
+  const filesGained = countDownloads(fetched) - countDownloads(held);
   if (filesGained > 0) return sizeOf(fetched) < sizeOf(held) * NEARLY_AS_LARGE;
   return filesGained < 0 || sizeOf(fetched) < sizeOf(held);
 }
