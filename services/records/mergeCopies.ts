@@ -16,13 +16,16 @@ export function laterCopy(a: CopyRecord, b: CopyRecord): CopyRecord {
   return greater(a, b, [gradeOf, stampOf]);
 }
 
+/** True when `copy` has all that `other` has, and something besides. */
+export function holdsMore(copy: CopyRecord, other: CopyRecord): boolean {
+  const [a, b] = [toCopy(copy), toCopy(other)];
+  return hasContent(copy) && wouldLose(a, b) && !wouldLose(b, a);
+}
+
 function betterCopy(a: CopyRecord, b: CopyRecord): CopyRecord {
   const fuller = greater(a, b, [gradeOf, (copy) => copy.files.length, stampOf]);
   const other = fuller === a ? b : a;
-  const holdsMore = (copy: CopyRecord, than: CopyRecord) => wouldLose(toCopy(copy), toCopy(than));
-  return hasContent(other) && holdsMore(other, fuller) && !holdsMore(fuller, other)
-    ? other
-    : fuller;
+  return holdsMore(other, fuller) ? other : fuller;
 }
 
 /** Of two separate saves of one link, the better copy, made to outrank both. */

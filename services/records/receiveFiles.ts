@@ -59,4 +59,3 @@ export async function receiveFiles(
   }
   return received;
 }
-export { reuseFiles } from "./reuseFiles";
