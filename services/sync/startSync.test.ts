@@ -139,7 +139,7 @@ test("turning sync off stops the run in progress", async () => {
   library.addItem();
 
   sync.syncNow();
-  sync.change({ syncEnabled: false });
+  sync.change({ syncEnabled: false }, "locked");
   await seconds(60);
 
   expect(cloud.batches.size).toBe(0);
@@ -150,4 +150,23 @@ test("with a locked feed, choosing a place needs an unlock", () => {
   library.addFeed({ locked: true });
 
   expect(() => sync.choosePlace("locked", { type: "iCloud" })).toThrow("Unlock your feeds first.");
+});
+
+test.each(["syncEnabled", "syncMedia"])(
+  "with a locked feed, turning on %s needs an unlock",
+  (setting) => {
+    const { sync, library } = install();
+    library.addFeed({ locked: true });
+
+    expect(() => sync.change({ [setting]: true }, "locked")).toThrow("Unlock your feeds first.");
+  },
+);
+
+test("turning sync off needs no unlock", async () => {
+  const { sync, library } = await installAndTurnOn();
+  library.addFeed({ locked: true });
+
+  sync.change({ syncEnabled: false }, "locked");
+
+  expect(sync.status.get().syncEnabled).toBe(false);
 });

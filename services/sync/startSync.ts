@@ -1,4 +1,4 @@
-import { listFeeds } from "@/db/feeds";
+import { mayHaveLockedFeed } from "@/db/exports";
 import { readSettings, type Settings, writeSettings } from "@/db/settings";
 import { isQueueEmpty } from "@/db/sync/queue";
 import { readPlace, writePlace } from "@/db/sync/state";
@@ -29,7 +29,8 @@ export interface Sync {
   status: Watched<SyncStatus>;
   /** Also turns sync on. The place gets locked feeds too, so with any of those it needs an unlock. */
   choosePlace(access: Access, place: SyncPlace): void;
-  change(changes: Partial<Pick<Settings, "syncEnabled" | "syncMedia">>): void;
+  /** Turning either on needs an unlock too. */
+  change(changes: Partial<Pick<Settings, "syncEnabled" | "syncMedia">>, access: Access): void;
   syncNow(): void;
   stop(): void;
 }
@@ -39,8 +40,7 @@ interface SyncParts {
   device: Pick<Device, "openSyncStore" | "online" | "phase">;
 }
 
-export const hasLockedFeed = ({ db }: Library): boolean =>
-  listFeeds(db).some((feed) => feed.locked);
+export const hasLockedFeed = ({ db }: Library): boolean => mayHaveLockedFeed(db);
 
 /** Syncs at launch, on return to the app, on coming online and shortly after a change. */
 export function startSync({ library, device }: SyncParts): Sync {
@@ -75,6 +75,11 @@ export function startSync({ library, device }: SyncParts): Sync {
     if (problem === null || problem === "unreadable") sendChanges(AFTER_CHANGE_MS);
   }
 
+  function requireUnlock(access: Access) {
+    if (access !== "unlocked" && hasLockedFeed(library))
+      throw new Error("Unlock your feeds first.");
+  }
+
   function restart() {
     schedule.cancel();
     status.set(statusWith(null));
@@ -100,15 +105,15 @@ export function startSync({ library, device }: SyncParts): Sync {
   return {
     status,
     choosePlace(access, place) {
-      if (access === "locked" && hasLockedFeed(library))
-        throw new Error("Unlock your feeds first.");
+      requireUnlock(access);
       library.commit([], (tx) => {
         writePlace(tx, place);
         writeSettings(tx, { syncEnabled: true, lastSyncAt: null });
       });
       restart();
     },
-    change(changes) {
+    change(changes, access) {
+      if (changes.syncEnabled || changes.syncMedia) requireUnlock(access);
       changeSettings(library, changes);
       restart();
     },
