@@ -5,8 +5,11 @@ import type { ItemRow } from "./items";
 import { fetchJobs, importBatches, imports, items } from "./schema";
 import { type Access, isVisible } from "./visibility";
 
+/** Building a statement costs more than running it, so each one inserts many rows. */
+const ROWS_AT_ONCE = 50;
+
 export type Import = typeof imports.$inferSelect;
-export type ImportBatch = typeof importBatches.$inferSelect;
+type ImportBatch = typeof importBatches.$inferSelect;
 export type NewBatch = Pick<ImportBatch, "links" | "newLinks">;
 
 export interface ImportProgress extends Import {
@@ -34,9 +37,10 @@ export function findKnownUrls(db: Database, access: Access, urls: string[]): Map
 
 export function insertImport(tx: Database, started: Import, batches: NewBatch[]): void {
   tx.insert(imports).values(started).run();
-  for (const batch of batches) {
+  const rows = batches.map((batch) => ({ ...batch, importId: started.id }));
+  for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) {
     tx.insert(importBatches)
-      .values({ ...batch, importId: started.id })
+      .values(rows.slice(from, from + ROWS_AT_ONCE))
       .run();
   }
 }
