@@ -1,6 +1,6 @@
 import { drizzle } from "drizzle-orm/expo-sqlite";
 import { migrate } from "drizzle-orm/expo-sqlite/migrator";
-import { openDatabaseAsync, SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
+import { openDatabaseSync, SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 
 import { configureConnection, type Database } from "@/db/database";
 import migrations from "@/drizzle/migrations";
@@ -17,12 +17,23 @@ class FinalizingDatabase extends SQLiteDatabase {
   }
 }
 
-export async function openDatabase(): Promise<Database> {
-  const { databasePath, options, nativeDatabase } = await openDatabaseAsync("library.db", {
+function connect(): SQLiteDatabase {
+  const { databasePath, options, nativeDatabase } = openDatabaseSync("library.db", {
     // Otherwise closing frees FTS5's own statements twice, and the app crashes.
     finalizeUnusedStatementsBeforeClosing: false,
   });
-  const db = drizzle(new FinalizingDatabase(databasePath, options, nativeDatabase));
+  return new FinalizingDatabase(databasePath, options, nativeDatabase);
+}
+
+/**
+ * Kept for a retry, or a recreated activity. On Android a second handle would share the first one's
+ * connection, and lose it when that handle is garbage-collected.
+ */
+let connection: SQLiteDatabase | undefined;
+
+export async function openDatabase(): Promise<Database> {
+  connection ??= connect();
+  const db = drizzle(connection);
   await migrate(db, migrations);
   configureConnection(db);
   return db;
