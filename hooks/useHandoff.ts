@@ -3,7 +3,7 @@ import { useFeedback } from "./useFeedback";
 import { useServices } from "./useServices";
 
 interface HandoffActions {
-  shareLink: (url: string) => void;
+  shareLink: (url: string) => Promise<unknown>;
   copyLink: (url: string) => void;
   openPdf: (path: string) => void;
   /** Tries the platform's own app, then the web page. */

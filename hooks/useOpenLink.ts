@@ -1,8 +1,8 @@
 import { useAttempt } from "./useAttempt";
 import { useServices } from "./useServices";
 
-export function useOpenLink(): (url: string) => void {
+export function useOpenLink(): (url: string) => Promise<unknown> {
   const { handoff } = useServices().device;
   const attempt = useAttempt();
-  return (url) => void attempt("This link couldn't be opened", () => handoff.openInBrowser(url));
+  return (url) => attempt("This link couldn't be opened", () => handoff.openInBrowser(url));
 }

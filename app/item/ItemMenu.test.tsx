@@ -70,3 +70,20 @@ test("Open original opens the link as it was given", async () => {
 
   expect(handoff.openInBrowser).toHaveBeenCalledWith("https://example.com/a?si=1");
 });
+
+test("the menu stays open for as long as the share sheet rests on it", async () => {
+  const { handoff } = await openMenuIn({ name: "Coast" });
+  handoff.shareLink.mockReturnValue(new Promise(() => {}));
+
+  await tap("Share link");
+
+  expect(screen.getByLabelText("Share link")).toBeOnTheScreen();
+});
+
+test("the menu closes once the link is shared", async () => {
+  await openMenuIn({ name: "Coast" });
+
+  await tap("Share link");
+
+  expect(screen.queryByLabelText("Share link")).toBeNull();
+});

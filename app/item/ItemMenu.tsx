@@ -23,15 +23,29 @@ function useClosing() {
   };
 }
 
+/** iOS lays its browser or share sheet on the menu, so closing the menu first would close that too. */
+function useClosingAfter() {
+  const navigation = useNavigation();
+  return (action: () => Promise<unknown>) => async () => {
+    await action();
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
 function LinkTiles({ url }: { url: string }) {
   const closing = useClosing();
+  const closingAfter = useClosingAfter();
   const openLink = useOpenLink();
   const { shareLink, copyLink } = useHandoff();
   return (
     <SheetTiles
       tiles={[
-        { icon: "open-outline", label: "Open original", onPress: closing(() => openLink(url)) },
-        { icon: "share-outline", label: "Share link", onPress: closing(() => shareLink(url)) },
+        {
+          icon: "open-outline",
+          label: "Open original",
+          onPress: closingAfter(() => openLink(url)),
+        },
+        { icon: "share-outline", label: "Share link", onPress: closingAfter(() => shareLink(url)) },
         { icon: "copy-outline", label: "Copy link", onPress: closing(() => copyLink(url)) },
       ]}
     />
