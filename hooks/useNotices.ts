@@ -28,10 +28,13 @@ export function useNotices(): void {
     }
 
     return notices.subscribe((notice) => {
-      if (notice.type === "storageFull") alertStorageFull();
-      else if (canShow(library.db, lock.access.get(), notice.itemId)) {
-        toast({ message: `${notice.reason} Your copy is unchanged.` });
-      }
+      if (notice.type === "storageFull") return alertStorageFull();
+      if (!canShow(library.db, lock.access.get(), notice.itemId)) return;
+      toast(
+        notice.type === "copyKept"
+          ? { message: `${notice.reason} Your copy is unchanged.` }
+          : { message: "Your copy is up to date.", outcome: "success" },
+      );
     });
   }, [ask, library, lock, notices, toast]);
 }
