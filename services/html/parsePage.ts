@@ -29,6 +29,8 @@ export interface ParsedPage {
   tree: Document;
   /** The tree's elements in document order, for a search without a walk. */
   elements: Element[];
+  /** Its `<h1>` elements. */
+  headlines: Element[];
 }
 
 /** The page is past a limit. The message is a sentence for the user. */
@@ -77,7 +79,7 @@ function nextChunk(html: string, position: number): { chunk: string; endsInStart
 }
 
 function describePage({ tree, elements }: TreeBuilder, url: string): ParsedPage {
-  const described = new Set(["html", "body", "base", "title", "meta", "link", "script"]);
+  const described = new Set(["html", "body", "base", "title", "meta", "link", "script", "h1"]);
   const candidates = elements.filter((element) => described.has(element.name));
   const named = (name: string) => candidates.filter((element) => element.name === name);
   const attribute = (name: string, key: string) =>
@@ -95,5 +97,6 @@ function describePage({ tree, elements }: TreeBuilder, url: string): ParsedPage 
     jsonLd: named("script").filter(isJsonLd).map(textContent),
     tree,
     elements,
+    headlines: named("h1"),
   };
 }

@@ -7,7 +7,7 @@ import { names } from "./nodes";
 // and looking for an end tag costs far less than parsing all that comes before it.
 
 /** Text that may be the start tag of such a part. Only the parser knows whether it is one. */
-export const UNREAD_START = /<(?:script|style|svg|select|nav|aside|footer|ul)[^<>]*>/i;
+export const UNREAD_START = /<(?:script|style|svg|select|template|nav|aside|footer|ul)[^<>]*>/i;
 
 /** A part is parsed after all if one of these tags precedes its end: it is unclosed, or misused. */
 const endOr = (name: string, tags: string) =>
@@ -18,6 +18,7 @@ const STOPS = new Map([
   ["style", /<\/style[\s>]/gi],
   ["svg", endOr("svg", "p")],
   ["select", endOr("select", "p")],
+  ["template", endOr("template", "article")],
   ["ul", endOr("ul", "p|br")],
   ["nav", endOr("nav", "pre")],
   ["aside", endOr("aside", "pre")],

@@ -66,7 +66,7 @@ async function extractShown(page: ParsedPage): Promise<ExtractedArticle | null> 
   await yieldToScreen();
 
   const siteNames = metaContents(page, "og:site_name");
-  const headings = page.elements.filter(({ name }) => name === "h1").map(textOf);
+  const headings = page.headlines.map(textOf);
   const declared = [...metaContents(page, "og:title"), page.title];
   const title = chooseTitle(declared, headings, siteNameTest(page.url, siteNames)) ?? headings[0];
   // A page's only first-level heading is its title too, in other words.

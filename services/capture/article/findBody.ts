@@ -26,7 +26,7 @@ interface FoundBody {
 
 export async function findBody(page: ParsedPage): Promise<FoundBody> {
   const measures = measureText(page.tree);
-  const place = locateArticle(page.elements, measures);
+  const place = locateArticle(page, measures);
 
   function tidyCopyOf(region: Element | undefined): Element {
     const copy = copyRegion(region ? [region] : page.tree.children, {

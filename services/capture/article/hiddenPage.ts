@@ -1,6 +1,6 @@
 import { cloneNode, Document } from "domhandler";
 
-import { elementsIn, names, pathOf, setChildren } from "@/services/html/nodes";
+import { elementsIn, elementsNamed, names, pathOf, setChildren } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
 import { isFurniture, isUnseen } from "./furniture";
@@ -19,5 +19,10 @@ export function hiddenPageIn(page: ParsedPage): ParsedPage | null {
 
   const tree = new Document([]);
   setChildren(tree, cloneNode(cover, true).children);
-  return { ...page, tree, elements: elementsIn(tree, () => true) };
+  return {
+    ...page,
+    tree,
+    elements: elementsIn(tree, () => true),
+    headlines: elementsNamed(tree, "h1"),
+  };
 }

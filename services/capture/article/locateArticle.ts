@@ -1,6 +1,7 @@
 import type { Element } from "domhandler";
 
 import { ancestorsOf, names } from "@/services/html/nodes";
+import type { ParsedPage } from "@/services/html/parsePage";
 
 import {
   findBlocks,
@@ -46,8 +47,10 @@ const HOLDER_SHARE = 0.8;
 /** With less prose, the article may be mostly tables or pictures, and so anywhere on the page. */
 const MIN_PROSE_TO_NARROW = 300;
 
-export function locateArticle(elements: Element[], measures: TextMeasures): ArticlePlace {
-  const headlines = elements.filter(({ name }) => name === "h1");
+export function locateArticle(
+  { elements, headlines }: ParsedPage,
+  measures: TextMeasures,
+): ArticlePlace {
   const aroundHeadline = new Set(headlines.flatMap(ancestorsOf));
   const allBlocks = findBlocks(measures);
   const core = findCore(allBlocks, aroundHeadline);

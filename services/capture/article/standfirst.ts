@@ -3,7 +3,7 @@ import { nextElementSibling } from "domutils";
 
 import { metaContents } from "@/services/capture/page/metaTags";
 import { isAmong, siteNameTest, titleParts } from "@/services/capture/page/title";
-import { BLOCKS, holds, names, pathOf, textOf } from "@/services/html/nodes";
+import { BLOCKS, holds, isInside, names, pathOf, textOf } from "@/services/html/nodes";
 import type { ParsedPage } from "@/services/html/parsePage";
 
 import { isFurniture, isTrimming, isUnseen } from "./furniture";
@@ -35,7 +35,7 @@ function findHeadline(page: ParsedPage): Element | undefined {
   const [, ...afterTitle] = titleParts(page.title ?? "");
   const declared = metaContents(page, "og:site_name");
   const isSiteName = siteNameTest(page.url, declared.length > 0 ? declared : afterTitle);
-  const headings = page.elements.filter(({ name }) => name === "h1").slice(0, 2);
+  const headings = page.headlines.slice(0, 2);
   return headings.find((heading) => textOf(heading) !== "" && !isSiteName(textOf(heading)));
 }
 
@@ -56,8 +56,7 @@ function findStandfirst(page: ParsedPage, headline: Element): Element | undefine
   const start = page.elements.indexOf(headline) + 1;
   return page.elements
     .slice(start, start + NEAR)
-    .filter((element) => isLineOfText(element) && !pathOf(element).includes(headline))
-    .find(isStandfirst);
+    .find((element) => isLineOfText(element) && !isInside(element, "h1") && isStandfirst(element));
 }
 
 function isLineOfText(element: Element): boolean {

@@ -22,9 +22,8 @@ export function findSupplements(
   const story = corePath.find(({ name }) => STORIES.has(name));
 
   function isCalledSupplement(element: Element): boolean {
-    const { name, attribs } = element;
-    if (!BOXES.has(name)) return false;
-    return SUPPLEMENT.test(attribs.class ?? attribs.id ?? "") && !spine.has(element);
+    const label = element.attribs.class ?? element.attribs.id;
+    return !!label && BOXES.has(element.name) && SUPPLEMENT.test(label) && !spine.has(element);
   }
 
   /** A photo with a link around or beside it belongs to another story. */

@@ -32,8 +32,8 @@ function markedDate({ elements }: ParsedPage): number | undefined {
 }
 
 /** Whether the headline's own `<article>` shows a date. A "not found" page lists many, of others. */
-export function isHeadlineDated({ elements }: ParsedPage): boolean {
-  const headline = elements.findLast(({ name }) => name === "h1");
+export function isHeadlineDated({ headlines }: ParsedPage): boolean {
+  const headline = headlines.at(-1);
   const article = headline && ancestorsOf(headline).find(({ name }) => name === "article");
   const dates = article ? elementsNamed(article, "time").length : 0;
   return dates === 1 || dates === 2;

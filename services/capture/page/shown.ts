@@ -19,9 +19,8 @@ export function shownText({ tree }: ParsedPage): string {
   return collapseSpaces(wordsIn(tree));
 }
 
-export function shownHeadings({ elements }: ParsedPage): string[] {
-  return elements
-    .filter(({ name }) => name === "h1")
+export function shownHeadings({ headlines }: ParsedPage): string[] {
+  return headlines
     .slice(0, MOST_HEADINGS)
     .map((heading) => collapseSpaces(wordsIn(heading)).slice(0, LONGEST_TITLE));
 }
