@@ -1,5 +1,6 @@
 import { type Copy, readCopy } from "@/db/copies";
-import { findItem, findItemByUrl } from "@/db/items";
+import { findDuplicate } from "@/db/duplicates";
+import { findItem } from "@/db/items";
 import { type FetchJob, updateJob } from "@/db/jobs";
 import type { Capture } from "@/services/capture/capture";
 import { createFetcher } from "@/services/capture/fetcher";
@@ -29,7 +30,7 @@ function isOutdated(basis: Copy, current: Copy | null): boolean {
 function store(parts: SavingParts, job: FetchJob, copy: FetchedCopy): void {
   const { library, notify } = parts;
   const { itemId } = job;
-  const twin = findItemByUrl(library.db, copy.content.canonicalUrl ?? "");
+  const twin = findDuplicate(library.db, copy.content.canonicalUrl ?? "");
   const touched = [itemId, twin?.id ?? itemId];
   const result = library.commit(touched, (tx, now) => storeFetched(tx, job, copy, now));
 
@@ -69,7 +70,8 @@ async function keepCapture(
 
   const problems = [...downloads.problems, ...downloads.pageAssetProblems];
   if (problems.some(isStorageFull)) notify({ type: "storageFull" });
-  store(parts, job, copy);
+  const linkKey = createFetcher(transport).guess(capture.canonicalUrl).canonicalUrl;
+  store(parts, job, { ...copy, linkKey });
   return problems.some(isTemporaryFailure) ? "missedFiles" : "done";
 }
 

@@ -4,6 +4,8 @@ import type { LinkPreview, Media, QuotedItem } from "@/lib/item";
 export interface FetchedCopy extends Copy {
   /** Some style, font or picture that its snapshot wanted could not be had. */
   lacksPageAssets?: boolean;
+  /** The key that a link straight to it has before any fetch, such as a post's id without its author. */
+  linkKey?: string;
 }
 
 /** Pages differ a little at each visit. */

@@ -1,6 +1,7 @@
+import { rememberUrl } from "@/db/duplicates";
 import { updateJob } from "@/db/jobs";
-import { articlePage, page } from "@/test/fakes/Fetcher";
-import { jpeg, redirect } from "@/test/fakes/Web";
+import { articlePage, articleParagraphs, page } from "@/test/fakes/Fetcher";
+import { jpeg, json, redirect } from "@/test/fakes/Web";
 import { createSaver } from "@/test/saving";
 
 const link = "https://example.com/tides";
@@ -89,4 +90,25 @@ test("different link cards that claim one canonical URL stay two items", async (
   await save(`${shop}?sku=apron`);
 
   expect(library.homeItems()).toHaveLength(2);
+});
+
+test("a post that came by a short link is known by each form of its own link", async () => {
+  const post = { id_str: "20", text: "Low tide", user: { name: "Fern", screen_name: "fern" } };
+  const { save, accept } = createSaver({
+    [shortLink]: redirect("https://x.com/fern/status/20"),
+    "https://cdn.syndication.twimg.com/tweet-result": json(post),
+  });
+  await save(shortLink);
+
+  expect(accept("https://x.com/i/status/20").wasAlreadySaved).toBe(true);
+});
+
+test("a link that leads to an item's former address joins that item", async () => {
+  const { save, library } = createSaver(routes);
+  const id = library.addItem({ article: { text: articleParagraphs.join(" ") } });
+  rememberUrl(library.db, id, link);
+
+  await save(shortLink);
+
+  expect(library.homeItems()).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { type Copy, readCopy, replaceCopy } from "@/db/copies";
 import type { Database } from "@/db/database";
-import { absorb, rememberUrl } from "@/db/duplicates";
-import { findItem, findItemByUrl, type ItemRow, updateFetchState } from "@/db/items";
+import { absorb, findDuplicate, rememberUrl } from "@/db/duplicates";
+import { findItem, type ItemRow, updateFetchState } from "@/db/items";
 import { type FetchJob, findJob, putFollowUp, removeJob } from "@/db/jobs";
 
 import { areDifferentPages, keepsTextOf, wouldLose } from "./compareCopies";
@@ -49,6 +49,9 @@ function storeBesideTwin(
   const [survivor, duplicate] = item.id < twin.id ? [item, twin] : [twin, item];
   const better = isTwinBetter ? twinCopy : fillGaps(fetched, twinCopy);
   absorb(tx, survivor, duplicate, now);
+  if (twin.canonicalUrl && twin.canonicalUrl !== better.content.canonicalUrl) {
+    rememberUrl(tx, survivor.id, twin.canonicalUrl);
+  }
   write(tx, survivor, better, Math.min(item.savedAt, twin.savedAt), now);
 
   const wantsMedia = item.mediaMode === "full" || twin.mediaMode === "full";
@@ -75,9 +78,11 @@ export function storeFetched(
   const { canonicalUrl } = filled.content;
   const hasMoved = canonicalUrl !== null && canonicalUrl !== item.canonicalUrl;
   if (hasMoved && item.canonicalUrl) rememberUrl(tx, item.id, item.canonicalUrl);
+  if (fetched.linkKey && fetched.linkKey !== canonicalUrl)
+    rememberUrl(tx, item.id, fetched.linkKey);
 
-  const twin = hasMoved ? findItemByUrl(tx, canonicalUrl) : undefined;
-  if (twin) storeBesideTwin(tx, { job, item, twin }, filled, now);
+  const twin = hasMoved ? findDuplicate(tx, canonicalUrl) : undefined;
+  if (twin && twin.id !== item.id) storeBesideTwin(tx, { job, item, twin }, filled, now);
   else write(tx, item, filled, item.savedAt, now);
   return "stored";
 }
