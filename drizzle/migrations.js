@@ -1,16 +1,15 @@
-import journal from './meta/_journal.json';
-import m0000 from './0000_library.sql';
-import m0001 from './0001_search_and_triggers.sql';
-import m0002 from './0002_sync_triggers.sql';
-import m0003 from './0003_draft_triggers.sql';
+import journal from "./meta/_journal.json";
+import m0000 from "./0000_library.sql";
+import m0001 from "./0001_search_and_triggers.sql";
+import m0002 from "./0002_sync_triggers.sql";
+import m0003 from "./0003_draft_triggers.sql";
 
-  export default {
-    journal,
-    migrations: {
-      m0000,
-m0001,
-m0002,
-m0003
-    }
-  }
-  
+export default {
+  journal,
+  migrations: {
+    m0000,
+    m0001,
+    m0002,
+    m0003,
+  },
+};
