@@ -28,11 +28,14 @@ function Heading({ item }: { item: ShownItem }) {
   ];
   return (
     <View className="items-center gap-1.5">
-      <Picture
-        source={item.thumbnailPath}
-        fallback={<Icon name="headset" size={56} tone="accent" />}
-        className="mb-3 aspect-square w-3/5 max-w-56 rounded-group bg-accentTint"
-      />
+      {/* On a phone, a greatest width on the picture itself would not limit its height. */}
+      <View className="mb-3 w-3/5 max-w-56">
+        <Picture
+          source={item.thumbnailPath}
+          fallback={<Icon name="headset" size={56} tone="accent" />}
+          className="aspect-square w-full rounded-group bg-accentTint"
+        />
+      </View>
       <Text role="heading" selectable variant="headline" className="text-center">
         {item.title ?? item.sourceUrl}
       </Text>

@@ -26,7 +26,8 @@ export function Gallery({ itemId, slides }: { itemId: string; slides: Slide[] })
   return (
     <View>
       <SlideFrame
-        className={`w-full overflow-hidden rounded-group bg-inset ${first.embedHtml ? "min-h-[244px]" : ""}`}
+        // Without a greatest width, a phone widens the frame to keep its shape at the least height.
+        className={`w-full max-w-full overflow-hidden rounded-group bg-inset ${first.embedHtml ? "min-h-[244px]" : ""}`}
         style={{ aspectRatio: aspectOf(first) }}
       >
         {slides.length === 1 ? (

@@ -17,7 +17,7 @@ export function Avatar({ name, path, size }: Props): ReactNode {
     <Text
       allowFontScaling={false}
       className="font-black text-accent"
-      style={{ fontSize: size * 0.38 }}
+      style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
     >
       {initialsOf(name)}
     </Text>

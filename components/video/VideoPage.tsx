@@ -103,13 +103,13 @@ function WithoutFile({ clip, turn, isAsked }: Props) {
 
 /** Nothing may cover an official player, and the room around it is where a swipe can start. */
 function FramedPage(props: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isLow = useIsLow();
   return (
     <View className="flex-1 gap-3" style={{ paddingTop: top + DARK_HEADER_HEIGHT }}>
-      <View className="flex-1 justify-center">
-        <View className="max-h-full min-h-[200px] w-full" style={{ height: width * (9 / 16) }}>
+      <View className="flex-1 justify-center" style={{ paddingLeft: left, paddingRight: right }}>
+        <View className="min-h-[200px] shrink" style={{ height: width * (9 / 16) }}>
           <WithoutFile {...props} />
         </View>
       </View>
