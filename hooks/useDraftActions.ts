@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { KeyboardController } from "react-native-keyboard-controller";
 
 import type { Draft } from "@/db/drafts";
 import { discardDraft, postIdOf } from "@/services/ownPosts/drafts";
@@ -28,12 +27,6 @@ async function publish({ device, library }: Services, draft: Draft) {
     previewPostLinks({ ...device, library }, id),
   );
 }
-
-/** React Native's own `Keyboard.dismiss` misses the editor, whose keyboard would cover a dialog. */
-const withoutKeyboard = (action: () => unknown) => () => {
-  void KeyboardController.dismiss();
-  action();
-};
 
 /** The three ways out of a draft. */
 export function useDraftActions(form: DraftForm, onDiscarded: () => void): DraftActions {
@@ -80,10 +73,5 @@ export function useDraftActions(form: DraftForm, onDiscarded: () => void): Draft
     navigation.goBack();
   }
 
-  return {
-    isPosting,
-    post: withoutKeyboard(post),
-    discard: withoutKeyboard(discard),
-    cancel: withoutKeyboard(cancel),
-  };
+  return { isPosting, post, discard, cancel };
 }

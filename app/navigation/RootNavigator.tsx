@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import {
@@ -8,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Composer } from "@/app/compose/Composer";
@@ -43,6 +45,15 @@ const sheet: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: "transparent" },
 };
 
+/** Keeps VoiceOver out of a screen that a sheet covers. The navigator does that only on Android. */
+function ScreenFrame({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-1" collapsable={false} aria-hidden={!useIsFocused()}>
+      {children}
+    </View>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const { scheme, palette } = useAppearance();
   const animation = useReducedMotion() ? "fade" : "slide_from_right";
@@ -61,7 +72,11 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        // From iOS 26 a swipe anywhere goes back, and would contend with galleries and seek bars.
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Settings" component={SettingsStack} />

@@ -20,6 +20,7 @@ export function ReaderOptionsSheet(): ReactNode {
   return (
     <ReaderThemed>
       <View
+        accessibilityViewIsModal
         className={`flex-1 px-3 ${corner}`}
         style={{ paddingTop: top + BELOW_THE_BAR, paddingBottom: Math.max(bottom, 12) }}
         onAccessibilityEscape={close}
@@ -27,7 +28,6 @@ export function ReaderOptionsSheet(): ReactNode {
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={close} />
         <View
           role="dialog"
-          aria-modal
           aria-label="Reading options"
           className="w-full max-w-[400px] shrink rounded-group border border-edge bg-panel"
           style={{ boxShadow: "0 8px 32px #0000001F" }}

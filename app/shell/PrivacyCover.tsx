@@ -13,7 +13,7 @@ export function PrivacyCover(): ReactNode {
   return (
     <View
       accessible
-      aria-modal
+      accessibilityViewIsModal
       aria-label="Tuckaway is covered"
       className="absolute inset-0 items-center justify-center bg-page"
     >

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
+import { BackHandler, Platform, ScrollView, View } from "react-native";
 
 import type { DialogRequest } from "@/context/FeedbackContext";
+import { useDismissKeyboard } from "@/hooks/useDismissKeyboard";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -24,7 +25,7 @@ export function Dialog({
   const tone = isDestructive ? "danger" : "accent";
   const decline = () => onAnswer(false);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useDismissKeyboard();
   useEffect(() => {
     if (Platform.OS !== "android") return;
     const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -37,7 +38,8 @@ export function Dialog({
   return (
     <View
       role="alertdialog"
-      aria-modal
+      // A View ignores `aria-modal`.
+      accessibilityViewIsModal
       aria-label={title}
       className="absolute inset-0 items-center justify-center px-6 py-12"
       onAccessibilityEscape={decline}

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDismissKeyboard } from "@/hooks/useDismissKeyboard";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useSheetDrag } from "@/hooks/useSheetDrag";
 
@@ -27,9 +28,10 @@ export function Sheet({ title, children, footer }: Props): ReactNode {
   const isWide = useIsWide();
   const close = () => navigation.goBack();
   const { drag, style } = useSheetDrag(close);
+  useDismissKeyboard();
 
   return (
-    <View className="flex-1" onAccessibilityEscape={close}>
+    <View accessibilityViewIsModal className="flex-1" onAccessibilityEscape={close}>
       <Scrim onPress={close} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -40,7 +42,6 @@ export function Sheet({ title, children, footer }: Props): ReactNode {
         <Animated.View pointerEvents="box-none" style={[{ flexShrink: 1 }, style]}>
           <View
             role="dialog"
-            aria-modal
             aria-label={title}
             className={`w-full max-w-dialog shrink self-center border border-line bg-card ${isWide ? "mb-4 rounded-sheet pt-4" : "rounded-t-sheet"}`}
             style={{ paddingBottom: isWide ? 24 : bottom + 20 }}

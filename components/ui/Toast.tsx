@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import type { ToastRequest } from "@/context/FeedbackContext";
 import { useTabPillSpace } from "@/hooks/useTabPillSpace";
@@ -35,14 +36,14 @@ export function Toast({ request, onDone }: Props): ReactNode {
   }, [request, onDone]);
 
   return (
-    <View
+    <KeyboardStickyView
       pointerEvents="box-none"
-      className="absolute inset-x-5 items-center"
-      style={{ bottom: pill.top + 24 }}
+      offset={{ opened: pill.bottom }}
+      style={{ position: "absolute", left: 20, right: 20, bottom: pill.top + 24 }}
     >
       <View
         role="status"
-        className="min-h-12 max-w-full flex-row items-center gap-3 rounded-3xl border border-edge bg-solid px-5"
+        className="min-h-12 max-w-full flex-row items-center gap-3 self-center rounded-3xl border border-edge bg-solid px-5"
       >
         <Icon name={outcome ? icons[outcome] : "information-circle"} tone="onFill" />
         <Text variant="smallBold" tone="onFill" className="shrink py-3">
@@ -63,6 +64,6 @@ export function Toast({ request, onDone }: Props): ReactNode {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
