@@ -25,7 +25,11 @@ export function SlideButtons({ carousel, index, count, tone }: Props): ReactNode
         disabled={index === 0}
         onPress={() => carousel.current?.prev()}
       />
-      <Text aria-live="polite" variant="button" tone={tone}>{`${index + 1} of ${count}`}</Text>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="button"
+        tone={tone}
+      >{`${index + 1} of ${count}`}</Text>
       <IconButton
         isBare
         icon="chevron-forward"

@@ -57,7 +57,7 @@ function SizeStepper() {
         disabled={sizePt <= readerSizes.min}
         onPress={() => change({ sizePt: sizePt - 1 })}
       />
-      <Text variant="label" aria-live="polite">
+      <Text variant="label" accessibilityLiveRegion="polite">
         {sizePt} pt
       </Text>
       <IconButton

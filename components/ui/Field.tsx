@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, TextInput, type TextInputProps, View } from "react-native";
 
 import { useAppearance } from "@/hooks/useAppearance";
 
@@ -13,9 +13,13 @@ interface Props extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="smallBold" tone="danger" className="px-2">
+    <Text role="alert" variant="smallBold" tone="danger" className="px-2">
       {message}
     </Text>
   );

@@ -6,6 +6,11 @@ import { useAppearance } from "@/hooks/useAppearance";
 export function Spinner({ label }: { label: string }): ReactNode {
   const { palette } = useAppearance();
   return (
-    <ActivityIndicator accessible role="progressbar" aria-label={label} color={palette.accent} />
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      accessibilityLabel={label}
+      color={palette.accent}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { Platform, Pressable, type PressableProps } from "react-native";
 
 import { feel, type Haptic } from "./haptics";
 
@@ -14,13 +14,15 @@ export interface TouchableProps extends Omit<PressableProps, "onPress" | "childr
 export function Touchable({
   label,
   onPress,
+  role = "button",
   haptic = "light",
   className = "",
   ...props
 }: TouchableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, and would read one out as plain text.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       aria-label={label}
       className={`active:opacity-70 ${props.disabled ? "opacity-40" : ""} ${className}`}
       onPress={() => {
