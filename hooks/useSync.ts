@@ -30,9 +30,11 @@ export function useSync(): SyncControls {
   const unlock = useUnlock();
   const hasICloud = device.outsideFolders.openICloud !== undefined;
 
+  const maySend = async (reason: string) => !hasLockedFeed(library) || unlock(reason);
+
   const choose = (pick: () => Promise<SyncPlace | null>) =>
     attempt("That place couldn't be chosen. Try again.", async () => {
-      if (hasLockedFeed(library) && !(await unlock("Unlock to choose where to sync"))) return;
+      if (!(await maySend("Unlock to choose where to sync"))) return;
       const place = await pick();
       if (place) sync.choosePlace(lock.access.get(), place);
     });
@@ -44,8 +46,14 @@ export function useSync(): SyncControls {
       return folder && { type: "folder", ...folder };
     });
 
-  function setEnabled(syncEnabled: boolean) {
-    if (status.place) return attempt(NOT_SAVED, () => sync.change({ syncEnabled }));
+  const turn = (setting: "syncEnabled" | "syncMedia", isOn: boolean) =>
+    attempt(NOT_SAVED, async () => {
+      if (isOn && !(await maySend("Unlock to sync"))) return;
+      sync.change({ [setting]: isOn }, lock.access.get());
+    });
+
+  function setEnabled(isOn: boolean) {
+    if (status.place) return turn("syncEnabled", isOn);
     return hasICloud ? chooseICloud() : chooseFolder();
   }
 
@@ -54,7 +62,7 @@ export function useSync(): SyncControls {
     waiting,
     hasICloud,
     setEnabled,
-    setSyncMedia: (syncMedia) => attempt(NOT_SAVED, () => sync.change({ syncMedia })),
+    setSyncMedia: (isOn) => turn("syncMedia", isOn),
     chooseICloud,
     chooseFolder,
     syncNow: sync.syncNow,
