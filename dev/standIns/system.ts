@@ -29,6 +29,7 @@ export const clipboard: Clipboard = {
 
 export const handoff: Handoff = {
   openInBrowser: async (url) => void window.open(url, "_blank", "noreferrer"),
+  closeBrowser: async () => {},
   openInApp: async () => false,
   async shareLink(url) {
     const link = element("input", { type: "text", ariaLabel: "Link", value: url, readOnly: true });

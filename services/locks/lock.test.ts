@@ -41,6 +41,14 @@ test("going to the background relocks", async () => {
   expect(lock.access.get()).toBe("locked");
 });
 
+test("a relock closes the in-app browser", async () => {
+  const { phase, handoff } = await unlocked();
+
+  phase.set("background");
+
+  expect(handoff.closeBrowser).toHaveBeenCalledTimes(1);
+});
+
 test("a system prompt over the app does not relock", async () => {
   const { lock, phase } = await unlocked();
 

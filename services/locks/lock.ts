@@ -27,12 +27,9 @@ function whenBackInFront(phase: Watched<AppPhase>): Promise<void> {
   });
 }
 
-export function createLock({
-  biometrics,
-  phase,
-  screenShield,
-  now,
-}: Pick<Device, "biometrics" | "phase" | "screenShield" | "now">): Lock {
+type LockParts = Pick<Device, "biometrics" | "handoff" | "phase" | "screenShield" | "now">;
+
+export function createLock({ biometrics, handoff, phase, screenShield, now }: LockParts): Lock {
   const access = createWatched<Access>("locked");
   let errands = 0;
   let lastPhase = phase.get();
@@ -43,6 +40,8 @@ export function createLock({
   const isWithin = (ms: number, since: number) => now() >= since && now() - since <= ms;
 
   function relock() {
+    // It may be showing a locked item's original.
+    if (access.get() === "unlocked") void handoff.closeBrowser();
     access.set("locked");
     // In the background the shield stays up: the system may yet picture the last frame drawn.
     if (phase.get() === "active") void screenShield.setRaised(false);

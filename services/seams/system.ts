@@ -29,6 +29,8 @@ export interface Clipboard {
 /** Hands things to other apps. */
 export interface Handoff {
   openInBrowser(url: string): Promise<void>;
+  /** On iOS the browser lies over the app, so it is still there when the user comes back. */
+  closeBrowser(): Promise<void>;
   /** Resolves false when no installed app takes the link. */
   openInApp(url: string): Promise<boolean>;
   shareLink(url: string): Promise<void>;

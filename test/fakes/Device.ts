@@ -42,8 +42,6 @@ function memoryStorage(): PreferenceStorage {
   };
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 /**
  * A phone that is online and in front, whose owner passes every prompt and cancels every picker.
  * Its database and files are real, and outlive the app, so starting the app again is a restart.
@@ -80,6 +78,7 @@ export function createFakeDevice(routes: Record<string, Route> = {}) {
     }),
     handoff: spied<Device["handoff"]>({
       openInBrowser: async () => {},
+      closeBrowser: async () => {},
       openInApp: async () => true,
       shareLink: async () => {},
       shareFile: async () => {},
