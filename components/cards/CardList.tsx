@@ -1,52 +1,59 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useContentPadding } from "@/hooks/useContentPadding";
 
 /** Leaves the last card clear of the tab pill and the floating button. */
 const SPACE_BELOW = 160;
-const NEAR_TOP = 120;
 
-/** One row of a list, centred at a readable width. */
-function ListRow({ children }: { children: ReactNode }) {
-  return <View className="w-full max-w-column self-center px-3 pb-2">{children}</View>;
-}
+/** Centred at a readable width. */
+const ROW = "w-full max-w-column self-center px-3 pb-2";
 
-interface Props<Entry> extends Omit<FlashListProps<Entry>, "renderItem"> {
+type ListOptions =
+  "aria-label" | "refreshing" | "onRefresh" | "onEndReached" | "onEndReachedThreshold";
+
+interface Props<Entry> extends Pick<FlashListProps<Entry>, ListOptions> {
+  entries: readonly Entry[];
+  keyOf: (entry: Entry) => string;
+  /** A card is reused only for another of its type. */
+  typeOf: (entry: Entry) => string;
   renderCard: (entry: Entry) => ReactNode;
-  header?: ReactElement;
-  empty: ReactElement;
+  header?: ReactNode;
+  empty: ReactNode;
 }
 
 /** A screen's scrolling column of cards. */
-export function CardList<Entry>({ renderCard, header, empty, ...list }: Props<Entry>): ReactNode {
-  const padding = useContentPadding(SPACE_BELOW);
-  const cards = useRef<FlashListRef<Entry>>(null);
-  const scrolled = useRef(0);
+export function CardList<Entry extends object>({
+  entries,
+  keyOf,
+  typeOf,
+  renderCard,
+  header,
+  empty,
+  ...options
+}: Props<Entry>): ReactNode {
+  const { paddingTop, paddingBottom } = useContentPadding(SPACE_BELOW);
 
-  // The list holds still when a card is added above. A reader at the top wants to see that card.
-  const first = list.data?.[0];
-  const firstKey = first && list.keyExtractor?.(first, 0);
-  useEffect(() => {
-    if (scrolled.current < NEAR_TOP) cards.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [firstKey]);
-
+  // The list holds its first visible row still when cards are added. With this as a row of its own,
+  // a new card comes into view for a reader at the top, and moves nothing for one further down.
+  const top = (
+    <View style={{ paddingTop }}>
+      {header && <View className={ROW}>{header}</View>}
+      {entries.length === 0 && empty}
+    </View>
+  );
   return (
     <FlashList
-      ref={cards}
-      renderItem={({ item }) => <ListRow>{renderCard(item)}</ListRow>}
-      ListHeaderComponent={header && <ListRow>{header}</ListRow>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={padding}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: NEAR_TOP }}
-      onScroll={({ nativeEvent }) => {
-        scrolled.current = nativeEvent.contentOffset.y;
-      }}
-      progressViewOffset={padding.paddingTop}
+      data={[null, ...entries]}
+      keyExtractor={(entry) => (entry ? keyOf(entry) : "top")}
+      getItemType={(entry) => (entry ? typeOf(entry) : "top")}
+      renderItem={({ item }) => (item ? <View className={ROW}>{renderCard(item)}</View> : top)}
+      contentContainerStyle={{ paddingBottom }}
+      progressViewOffset={paddingTop}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      {...list}
+      {...options}
     />
   );
 }

@@ -16,9 +16,9 @@ export function ItemList({ pages, feedId, query, ...list }: Props): ReactNode {
   return (
     <CardList
       aria-label="Saved items"
-      data={pages.refs}
-      keyExtractor={(ref) => ref.id}
-      getItemType={(ref) => ref.kind}
+      entries={pages.refs}
+      keyOf={(ref) => ref.id}
+      typeOf={(ref) => ref.kind}
       renderCard={(ref) => <ItemCard itemId={ref.id} feedId={feedId} query={query} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}

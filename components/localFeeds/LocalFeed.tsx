@@ -32,9 +32,9 @@ export function LocalFeed({ feed }: { feed: Feed }): ReactNode {
   return (
     <CardList
       aria-label="Photos and videos"
-      data={entries}
-      keyExtractor={(entry) => entry.uri}
-      getItemType={(entry) => entry.type}
+      entries={entries}
+      keyOf={(entry) => entry.uri}
+      typeOf={(entry) => entry.type}
       renderCard={(entry) => <LocalCard entry={entry} feedId={feed.id} />}
       header={entries.length > 0 ? summary : undefined}
       empty={<NoEntries feed={feed} state={state} wanted="JPG, PNG, HEIC, MP4 or MOV" />}
