@@ -35,7 +35,7 @@ export function updateFetchState(db: Database, id: string, state: FetchState): v
     .run();
 }
 
-export type Reading = Partial<Pick<ItemRow, "readAt" | "progress">>;
+type Reading = Partial<Pick<ItemRow, "readAt" | "progress">>;
 
 export function updateReading(db: Database, id: string, reading: Reading, now: number): void {
   db.update(items)

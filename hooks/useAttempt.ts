@@ -1,7 +1,7 @@
 import { useFeedback } from "./useFeedback";
 
 /** Runs a write. If it fails, the user is told `failure` and the result is false. */
-export type Attempt = (failure: string, write: () => unknown) => Promise<boolean>;
+type Attempt = (failure: string, write: () => unknown) => Promise<boolean>;
 
 export function useAttempt(): Attempt {
   const { toast } = useFeedback();

@@ -12,7 +12,7 @@ import { useFeedback } from "./useFeedback";
 import { useItemFeeds } from "./useItemFeeds";
 import { useServices } from "./useServices";
 
-export interface DraftActions {
+interface DraftActions {
   isPosting: boolean;
   post: () => void;
   discard: () => void;

@@ -10,7 +10,7 @@ import { useServices } from "./useServices";
  * An "item" read runs again when that item changes, and a "list" read after any change. A "tally"
  * costs more, so it follows a burst of changes less closely.
  */
-export type ReadKey =
+type ReadKey =
   readonly ["item", id: string, ...unknown[]] | readonly ["list" | "tally", ...unknown[]];
 
 /** Reads during the first render, so there is nothing to wait for, and stays current after it. */

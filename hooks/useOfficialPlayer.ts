@@ -7,7 +7,7 @@ import { usePlayback } from "./usePlayback";
 import { useServices } from "./useServices";
 import { useWatched } from "./useWatched";
 
-export type PlayerTrouble = "offline" | "refused" | "failed";
+type PlayerTrouble = "offline" | "refused" | "failed";
 
 interface OfficialPlayer {
   trouble: PlayerTrouble | null;

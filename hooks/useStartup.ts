@@ -5,7 +5,7 @@ import type { Device } from "@/services/seams";
 import { type Services, startServices } from "@/services/services";
 import { type AppState, loadStore } from "@/store/store";
 
-export type Startup =
+type Startup =
   | { state: "starting" }
   | { state: "ready"; services: Services; store: Store<AppState> }
   | { state: "failed"; error: unknown; retry: () => void };

@@ -73,7 +73,7 @@ function placeOf(element: ReturnType<typeof screen.getByText> | null): number {
 }
 
 /** The title or text of each card that is drawn, from the top. */
-export function cards(): string[] {
+function cards(): string[] {
   return screen
     .queryAllByLabelText(/^More for /)
     .sort((a, b) => placeOf(a) - placeOf(b))

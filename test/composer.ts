@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 /** The editor is a native view, which under Jest only holds its props and passes on events. */
-export const findEditor = () => screen.findByLabelText("Post text");
+const findEditor = () => screen.findByLabelText("Post text");
 
 export async function reportFromEditor(event: string, nativeEvent: object) {
   const editor = await findEditor();

@@ -2,7 +2,7 @@ import { buildSnapshot } from "@/services/snapshot/buildSnapshot";
 
 export const SITE = "https://example.com";
 
-export interface TestSnapshot {
+interface TestSnapshot {
   html: string;
   /** The paths on the site that were asked for, in order. */
   files: string[];

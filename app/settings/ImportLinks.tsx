@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { Fact } from "@/components/settings/Fact";
 import { ImportCard } from "@/components/settings/ImportCard";
 import { ImportReview } from "@/components/settings/ImportReview";
 import { TaskPanel } from "@/components/settings/TaskPanel";
 import { Button } from "@/components/ui/Button";
+import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";

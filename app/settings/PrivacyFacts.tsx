@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Fact } from "@/components/settings/Fact";
+import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";

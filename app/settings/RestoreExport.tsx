@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Fact } from "@/components/settings/Fact";
 import { TaskPanel } from "@/components/settings/TaskPanel";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import type { ImportProgress } from "@/db/imports";
 import { useImportActions } from "@/hooks/useImportActions";
 import { pluralize } from "@/lib/format";
 
-import { Fact } from "./Fact";
 import { importNotes } from "./importNotes";
 import { countFetched, stageOf, stages } from "./importStages";
 

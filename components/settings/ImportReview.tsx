@@ -2,13 +2,13 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { useSettings } from "@/hooks/useSettings";
 import { pluralize } from "@/lib/format";
 import type { ImportPlan } from "@/services/import/planImport";
 import type { ImportChoices } from "@/services/import/startImport";
 
-import { Fact } from "./Fact";
 import { FolderChoice } from "./FolderChoice";
 import { importNotes } from "./importNotes";
 import { MediaChoice } from "./MediaChoice";

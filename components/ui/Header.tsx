@@ -43,7 +43,7 @@ export function Header({ title, subtitle, isRoot, children }: Props): ReactNode 
   );
 }
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const navigation = useNavigation();
   return (
     <IconButton icon="chevron-back" label="Back" className="mr-2" onPress={navigation.goBack} />

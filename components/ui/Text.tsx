@@ -31,7 +31,7 @@ const tones = {
   onFill: "text-onFill",
 };
 
-export type TextVariant = keyof typeof variants;
+type TextVariant = keyof typeof variants;
 export type Tone = keyof typeof tones;
 
 interface Props extends TextProps {

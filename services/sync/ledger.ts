@@ -18,7 +18,7 @@ export function weightOf(record: LibraryRecord): number {
   return Math.max(length, BATCH_WEIGHT / BATCH_RECORDS);
 }
 
-export function keyOf({ type, id }: LibraryRecord): RecordKey {
+function keyOf({ type, id }: LibraryRecord): RecordKey {
   return { kind: type === "feed" ? "feed" : "item", id };
 }
 

@@ -32,6 +32,8 @@ export const test = base.extend<{ preview: ReturnType<typeof drivePreview>; site
     page.on("pageerror", (error) => uncaught.push(error));
     // Without Fast Refresh, editing a file cannot reload the page mid-journey.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+    // No journey needs the internet, and an official player must not reach for it.
+    await page.route(/^https:/, (route) => route.abort());
     await page.goto("/");
     await runJourney(drivePreview(page));
     expect(uncaught).toEqual([]);

@@ -4,7 +4,7 @@ import type { Platform } from "@/services/capture/platforms/platform";
 
 import { type Answer, createFakeWeb, type FakeWeb, html, type Route } from "./Web";
 
-export type FakeFetcher = Fetcher & FakeWeb;
+type FakeFetcher = Fetcher & FakeWeb;
 
 /** The real Fetcher, reading canned HTML and JSON. */
 export function createFakeFetcher(

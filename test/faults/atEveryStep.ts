@@ -9,7 +9,7 @@ import { createTestLibrary, type TestLibrary } from "@/test/library";
 import { temporaryFolder } from "@/test/temporaryFolder";
 
 export const faults = ["a kill", "a full disk"] as const;
-export type Fault = (typeof faults)[number];
+type Fault = (typeof faults)[number];
 
 /** Real SQLite and real files, on which every write fails once the steps run out. */
 function createFailingStorage(fault: Fault) {

@@ -9,7 +9,7 @@ interface Parcel {
 }
 
 /** How a device's use of the cloud is watched and disturbed. */
-export interface Link {
+interface Link {
   /** The device's own file folder. */
   contents: Map<string, Uint8Array>;
   /** May throw, to fail the call. */

@@ -12,7 +12,7 @@ const SAMPLE_LENGTH = 100_000;
 /** A phrase, a capitalised word, or nothing at all. */
 const NO_PART_OF_A_LINK = /^(\p{L}+,? |\p{Lu}\p{Ll}+$|$)/u;
 
-export interface Table {
+interface Table {
   delimiter: string;
   /** Each column's `fieldName`. */
   columns: string[];
