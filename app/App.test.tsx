@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
+import { createPhone, tap } from "@/test/helpers/app";
 
 test("a library that fails to open can be tried again, with its saves intact", async () => {
   const phone = createPhone();

@@ -12,9 +12,9 @@ import { FeedbackHost } from "@/components/ui/FeedbackHost";
 import { PlaybackContext } from "@/context/PlaybackContext";
 import { ServicesContext } from "@/context/ServicesContext";
 import { WebFrameContext, type WebFrameProps } from "@/context/WebFrameContext";
-import { useLiveQueryClient } from "@/hooks/useLiveQueryClient";
-import { useNewPlayback } from "@/hooks/useNewPlayback";
-import { useStartup } from "@/hooks/useStartup";
+import { useStartup } from "@/hooks/app/useStartup";
+import { useLiveQueryClient } from "@/hooks/data/useLiveQueryClient";
+import { useNewPlayback } from "@/hooks/playback/useNewPlayback";
 import type { Device } from "@/services/seams";
 import type { Services } from "@/services/services";
 

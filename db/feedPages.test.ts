@@ -1,4 +1,4 @@
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import {
   countFreedIntoHome,

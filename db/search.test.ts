@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { deleteItem } from "@/services/library/items";
-import { allPages, createTestLibrary } from "@/test/library";
+import { allPages, createTestLibrary } from "@/test/helpers/library";
 
 import { searchExcerpt, searchPage } from "./search";
 

@@ -1,5 +1,5 @@
 import { deleteItem } from "@/services/library/items";
-import { createTestLibrary, type TestItem, type TestLibrary } from "@/test/library";
+import { createTestLibrary, type TestItem, type TestLibrary } from "@/test/helpers/library";
 
 import { largestItemIds, storageShares } from "./storageUse";
 

@@ -1,6 +1,6 @@
 import { type FeedView, HOME_FEED_ID, sortDirs, sortFields } from "@/lib/feed";
 import { itemKinds } from "@/lib/item";
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { feedVideos, openingVideos } from "./videos";
 

@@ -4,7 +4,7 @@ import { HOME_FEED_ID, sortDirs, sortFields } from "@/lib/feed";
 import { itemKinds, itemStatuses } from "@/lib/item";
 import { deleteFeed } from "@/services/library/feeds";
 import { deleteItem } from "@/services/library/items";
-import { allPages, createTestLibrary } from "@/test/library";
+import { allPages, createTestLibrary } from "@/test/helpers/library";
 
 import { putDraft, showDrafts } from "./drafts";
 import {

@@ -1,6 +1,6 @@
 import { createFakeDevice } from "@/test/fakes/Device";
 import { fakePost } from "@/test/fakes/posts";
-import { withTestHelpers } from "@/test/library";
+import { withTestHelpers } from "@/test/helpers/library";
 
 import { saveLinks } from "./saving/saveLinks";
 import { startServices } from "./services";

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { limits } from "@/lib/limits";
-import { createPhone, expectCards, tap, type } from "@/test/app";
-import { reportFromEditor, write } from "@/test/composer";
 import { page } from "@/test/fakes/Fetcher";
 import type { Answer, Route } from "@/test/fakes/Web";
-import { pickedPhoto, pickedVideo } from "@/test/ownPosts";
+import { createPhone, expectCards, tap, type } from "@/test/helpers/app";
+import { reportFromEditor, write } from "@/test/helpers/composer";
+import { pickedPhoto, pickedVideo } from "@/test/helpers/ownPosts";
 
 const link = "https://example.com/tides";
 

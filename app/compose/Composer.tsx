@@ -16,12 +16,12 @@ import { Banner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import type { Draft } from "@/db/drafts";
-import { useAttachments } from "@/hooks/useAttachments";
-import { useDraft } from "@/hooks/useDraft";
-import { useDraftActions } from "@/hooks/useDraftActions";
-import { useDraftFeeds } from "@/hooks/useDraftFeeds";
-import { useEditor } from "@/hooks/useEditor";
-import { useOpenDraft } from "@/hooks/useOpenDraft";
+import { useAttachments } from "@/hooks/compose/useAttachments";
+import { useDraft } from "@/hooks/compose/useDraft";
+import { useDraftActions } from "@/hooks/compose/useDraftActions";
+import { useDraftFeeds } from "@/hooks/compose/useDraftFeeds";
+import { useEditor } from "@/hooks/compose/useEditor";
+import { useOpenDraft } from "@/hooks/compose/useOpenDraft";
 
 function DraftScreen({ start, onDiscarded }: { start: Draft; onDiscarded: () => void }) {
   const form = useDraft(start);

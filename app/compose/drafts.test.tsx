@@ -2,9 +2,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { sql } from "drizzle-orm";
 
 import { publishDraft } from "@/services/ownPosts/publish";
-import { createPhone, expectCards, switchToFeed, tap } from "@/test/app";
-import { openingHtml, write } from "@/test/composer";
-import { attached, pickedPhoto, written } from "@/test/ownPosts";
+import { createPhone, expectCards, switchToFeed, tap } from "@/test/helpers/app";
+import { openingHtml, write } from "@/test/helpers/composer";
+import { attached, pickedPhoto, written } from "@/test/helpers/ownPosts";
 
 const words = "<p>A ring</p>";
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap, type } from "@/test/app";
+import { createPhone, tap, type } from "@/test/helpers/app";
 
 async function openEditor(phone, button) {
   await phone.launch();

@@ -13,8 +13,8 @@ import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import { Segmented } from "@/components/ui/Segmented";
-import { type FeedForm, useFeedForm } from "@/hooks/useFeedForm";
-import { useFeeds } from "@/hooks/useFeeds";
+import { type FeedForm, useFeedForm } from "@/hooks/feeds/useFeedForm";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
 
 const sortFields = [
   { value: "savedAt", label: "Date saved" },

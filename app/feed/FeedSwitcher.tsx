@@ -7,13 +7,13 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetRow } from "@/components/ui/SheetRow";
 import type { Feed } from "@/db/feeds";
-import { useAccess } from "@/hooks/useAccess";
-import { useCurrentFeed } from "@/hooks/useCurrentFeed";
-import { useFeeds } from "@/hooks/useFeeds";
-import { useFeedSummary } from "@/hooks/useFeedSummary";
-import { useOpenFeed } from "@/hooks/useOpenFeed";
-import { useOpenFeedEditor } from "@/hooks/useOpenFeedEditor";
-import { useServices } from "@/hooks/useServices";
+import { useServices } from "@/hooks/app/useServices";
+import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
+import { useFeedSummary } from "@/hooks/feeds/useFeedSummary";
+import { useOpenFeed } from "@/hooks/feeds/useOpenFeed";
+import { useOpenFeedEditor } from "@/hooks/feeds/useOpenFeedEditor";
+import { useAccess } from "@/hooks/locks/useAccess";
 
 function FeedChoice({ feed, isCurrent }: { feed: Feed; isCurrent: boolean }) {
   const { hint } = useFeedSummary(feed);

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { deleteItem } from "@/services/library/items";
-import { createPhone, expectCards, tap } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
+import { createPhone, expectCards, tap } from "@/test/helpers/app";
 
 test("Retry all fetches what needs attention", async () => {
   const phone = createPhone({ "https://example.com/tides": articlePage() });

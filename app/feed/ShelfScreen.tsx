@@ -8,8 +8,8 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { useShelf } from "@/hooks/useShelf";
-import { useShelfCount } from "@/hooks/useShelfCount";
+import { useShelf } from "@/hooks/feeds/useShelf";
+import { useShelfCount } from "@/hooks/feeds/useShelfCount";
 import { formatItemCount } from "@/lib/format";
 import { limits } from "@/lib/limits";
 

@@ -1,8 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { toEmbedHtml } from "@/lib/embed";
-import { tap } from "@/test/app";
-import { launchWith, officialPlayers, playingFiles, playingPlayer, playUntil } from "@/test/videos";
+import { tap } from "@/test/helpers/app";
+import {
+  launchWith,
+  officialPlayers,
+  playingFiles,
+  playingPlayer,
+  playUntil,
+} from "@/test/helpers/videos";
 
 async function playEpisode() {
   const phone = await launchWith({

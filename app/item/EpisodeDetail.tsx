@@ -14,8 +14,8 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { EpisodePlayer } from "@/components/video/EpisodePlayer";
 import type { ShownItem } from "@/db/shownItems";
-import { useItem } from "@/hooks/useItem";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useItem } from "@/hooks/item/useItem";
 import { formatDate } from "@/lib/format";
 
 function Heading({ item }: { item: ShownItem }) {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, longPress, switchToFeed, tap } from "@/test/app";
+import { createPhone, expectCards, longPress, switchToFeed, tap } from "@/test/helpers/app";
 
 async function openMenuIn(feed) {
   const phone = createPhone();

@@ -7,12 +7,12 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetRow } from "@/components/ui/SheetRow";
 import { SheetTiles } from "@/components/ui/SheetTiles";
 import type { ShownItem } from "@/db/shownItems";
-import { useCloseItem } from "@/hooks/useCloseItem";
-import { useHandoff } from "@/hooks/useHandoff";
-import { useItem } from "@/hooks/useItem";
-import { useItemActions } from "@/hooks/useItemActions";
-import { useItemFeeds } from "@/hooks/useItemFeeds";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useHandoff } from "@/hooks/app/useHandoff";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useCloseItem } from "@/hooks/item/useCloseItem";
+import { useItem } from "@/hooks/item/useItem";
+import { useItemActions } from "@/hooks/item/useItemActions";
+import { useItemFeeds } from "@/hooks/item/useItemFeeds";
 
 /** Wraps an action so that it closes the menu first. */
 function useClosing() {

@@ -5,8 +5,8 @@ import type { RouteProps } from "@/app/navigation/routes";
 import { FeedPicker } from "@/components/feeds/FeedPicker";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetButtons } from "@/components/ui/SheetButtons";
-import { useFeedback } from "@/hooks/useFeedback";
-import { useItemFeeds } from "@/hooks/useItemFeeds";
+import { useFeedback } from "@/hooks/app/useFeedback";
+import { useItemFeeds } from "@/hooks/item/useItemFeeds";
 
 export function MoveItem({ route }: RouteProps<"MoveItem">): ReactNode {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Media, QuotedItem } from "@/lib/item";
-import { tap } from "@/test/app";
-import { launchWith } from "@/test/videos";
+import { tap } from "@/test/helpers/app";
+import { launchWith } from "@/test/helpers/videos";
 
 const photo = (alt: string): Media => ({
   type: "image",

@@ -4,7 +4,7 @@ import type { RouteProps } from "@/app/navigation/routes";
 import { MissingItem } from "@/components/item/MissingItem";
 import { LocalPhotos } from "@/components/localFeeds/LocalPhotos";
 import { ItemPhotos } from "@/components/photos/ItemPhotos";
-import { useFeeds } from "@/hooks/useFeeds";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
 
 export function PhotoViewer({ route: { params } }: RouteProps<"Photos">): ReactNode {
   const feeds = useFeeds();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
+import { createPhone, tap } from "@/test/helpers/app";
 
 async function openPost(post) {
   const phone = createPhone();

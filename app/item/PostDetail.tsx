@@ -19,9 +19,9 @@ import { SavedText } from "@/components/item/SavedText";
 import { StatusBanner } from "@/components/item/StatusBanner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { useHandoff } from "@/hooks/useHandoff";
-import { useItem } from "@/hooks/useItem";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useHandoff } from "@/hooks/app/useHandoff";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useItem } from "@/hooks/item/useItem";
 import { formatDate } from "@/lib/format";
 
 function SourceButtons({ url, isCarousel }: { url: string; isCarousel: boolean }) {

@@ -13,9 +13,9 @@ import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Picture } from "@/components/ui/Picture";
 import { Text } from "@/components/ui/Text";
-import { useAppearance } from "@/hooks/useAppearance";
-import { useHandoff } from "@/hooks/useHandoff";
-import { useItem } from "@/hooks/useItem";
+import { useHandoff } from "@/hooks/app/useHandoff";
+import { useItem } from "@/hooks/item/useItem";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 function Wash() {
   const { palette } = useAppearance();

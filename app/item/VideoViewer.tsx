@@ -6,8 +6,8 @@ import { MissingItem } from "@/components/item/MissingItem";
 import { LocalVideos } from "@/components/localFeeds/LocalVideos";
 import { CloseViewer } from "@/components/video/CloseViewer";
 import { SavedVideos } from "@/components/video/SavedVideos";
-import { useFeeds } from "@/hooks/useFeeds";
-import { useTurnOnFocus } from "@/hooks/useTurnOnFocus";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
+import { useTurnOnFocus } from "@/hooks/playback/useTurnOnFocus";
 
 export function VideoViewer({ route: { params } }: RouteProps<"Videos">): ReactNode {
   const feed = useFeeds().find(({ id }) => id === params.feedId);

@@ -29,10 +29,10 @@ import { AddLink } from "@/app/save/AddLink";
 import { SearchScreen } from "@/app/search/SearchScreen";
 import { SettingsStack } from "@/app/settings/SettingsStack";
 import { TabNavigator } from "@/app/tabs/TabNavigator";
-import { useAppearance } from "@/hooks/useAppearance";
-import { useIncomingShares } from "@/hooks/useIncomingShares";
-import { useLeaveLockedRoutes } from "@/hooks/useLeaveLockedRoutes";
-import { useNotices } from "@/hooks/useNotices";
+import { useIncomingShares } from "@/hooks/app/useIncomingShares";
+import { useNotices } from "@/hooks/app/useNotices";
+import { useLeaveLockedRoutes } from "@/hooks/locks/useLeaveLockedRoutes";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 import type { RootRoutes } from "./routes";
 

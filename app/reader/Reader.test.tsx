@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { SCRATCH_FOLDER } from "@/services/storage/itemFolders";
-import { createPhone, tap } from "@/test/app";
-import type { TestItem } from "@/test/library";
-import { lastCommand, openReader, pageSays, shownPage } from "@/test/reader";
+import { createPhone, tap } from "@/test/helpers/app";
+import type { TestItem } from "@/test/helpers/library";
+import { lastCommand, openReader, pageSays, shownPage } from "@/test/helpers/reader";
 
 const LINK = "https://example.com/tides";
 

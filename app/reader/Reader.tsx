@@ -11,8 +11,8 @@ import { ReaderBar, type ReaderTab } from "@/components/reader/ReaderBar";
 import { ReaderNotice } from "@/components/reader/ReaderNotice";
 import { ReaderThemed } from "@/components/reader/ReaderThemed";
 import type { ShownItem } from "@/db/shownItems";
-import { useItem } from "@/hooks/useItem";
-import { useReadingPlace } from "@/hooks/useReadingPlace";
+import { useItem } from "@/hooks/item/useItem";
+import { useReadingPlace } from "@/hooks/reader/useReadingPlace";
 
 export function Reader({ route }: RouteProps<"Reader">): ReactNode {
   const item = useItem(route.params.itemId);

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ReaderOptions } from "@/components/reader/ReaderOptions";
 import { ReaderThemed } from "@/components/reader/ReaderThemed";
 import { Button } from "@/components/ui/Button";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 const BELOW_THE_BAR = 68;
 

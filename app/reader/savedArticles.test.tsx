@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
 import { articlePage, articleParagraphs } from "@/test/fakes/Fetcher";
 import { type Answer, html, jpeg } from "@/test/fakes/Web";
-import { openReader, saveArticle, shownPage } from "@/test/reader";
+import { createPhone, tap } from "@/test/helpers/app";
+import { openReader, saveArticle, shownPage } from "@/test/helpers/reader";
 
 const LINK = "https://example.com/tides";
 const PICTURE = "https://example.com/crab.jpg";

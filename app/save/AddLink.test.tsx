@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
+import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/helpers/app";
 
 const sites = {
   "https://a.example/": articlePage({ title: "Anemones" }),

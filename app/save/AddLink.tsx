@@ -12,7 +12,7 @@ import { Section } from "@/components/ui/Section";
 import { Segmented } from "@/components/ui/Segmented";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetButtons } from "@/components/ui/SheetButtons";
-import { useSaveForm } from "@/hooks/useSaveForm";
+import { useSaveForm } from "@/hooks/item/useSaveForm";
 import { mediaModes } from "@/lib/item";
 import { toggled } from "@/lib/toggled";
 

@@ -9,8 +9,8 @@ import { Header } from "@/components/ui/Header";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { useAppearance } from "@/hooks/useAppearance";
-import { useSearch } from "@/hooks/useSearch";
+import { useSearch } from "@/hooks/search/useSearch";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 import type { ItemKind } from "@/lib/item";
 import { limits } from "@/lib/limits";
 

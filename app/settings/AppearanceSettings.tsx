@@ -6,7 +6,7 @@ import { SchemeTiles } from "@/components/settings/SchemeTiles";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
-import { useAppearanceChoice } from "@/hooks/useAppearanceChoice";
+import { useAppearanceChoice } from "@/hooks/settings/useAppearanceChoice";
 
 export function AppearanceSettings(): ReactNode {
   const { scheme, accent, chooseScheme, chooseAccent } = useAppearanceChoice();

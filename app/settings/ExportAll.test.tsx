@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
-import { addPhoto, limitPartsTo } from "@/test/exports";
 import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
-import { openSetting } from "@/test/settings";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { createPhone, tap } from "@/test/helpers/app";
+import { addPhoto, limitPartsTo } from "@/test/helpers/exports";
+import { openSetting } from "@/test/helpers/settings";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 test("with a locked feed, a refused unlock exports nothing", async () => {
   const phone = createPhone();

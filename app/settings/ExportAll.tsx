@@ -7,7 +7,7 @@ import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useExport } from "@/hooks/useExport";
+import { useExport } from "@/hooks/settings/useExport";
 
 export function ExportAll(): ReactNode {
   const exporting = useExport();

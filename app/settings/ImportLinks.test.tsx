@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { listFeeds } from "@/db/feeds";
-import { createPhone, type Phone, tap } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { silence } from "@/test/fakes/Web";
-import { pickedList, sample } from "@/test/imports";
-import { openSetting } from "@/test/settings";
+import { createPhone, type Phone, tap } from "@/test/helpers/app";
+import { pickedList, sample } from "@/test/helpers/imports";
+import { openSetting } from "@/test/helpers/settings";
 
 const link = "https://example.com/tides";
 

@@ -8,8 +8,8 @@ import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useImportPlan } from "@/hooks/useImportPlan";
-import { useImports } from "@/hooks/useImports";
+import { useImportPlan } from "@/hooks/settings/useImportPlan";
+import { useImports } from "@/hooks/settings/useImports";
 
 export function ImportLinks(): ReactNode {
   const imports = useImports();

@@ -2,10 +2,10 @@ import { truncateSync } from "node:fs";
 
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, type Phone, tap } from "@/test/app";
-import { addPhoto, asPicked, exportFiles } from "@/test/exports";
-import { createTestLibrary } from "@/test/library";
-import { openSetting } from "@/test/settings";
+import { createPhone, type Phone, tap } from "@/test/helpers/app";
+import { addPhoto, asPicked, exportFiles } from "@/test/helpers/exports";
+import { createTestLibrary } from "@/test/helpers/library";
+import { openSetting } from "@/test/helpers/settings";
 
 async function exportOfOnePhoto(): Promise<string> {
   const old = createTestLibrary();

@@ -7,7 +7,7 @@ import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useRestore } from "@/hooks/useRestore";
+import { useRestore } from "@/hooks/settings/useRestore";
 import { pluralize } from "@/lib/format";
 
 export function RestoreExport(): ReactNode {

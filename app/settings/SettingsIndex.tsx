@@ -8,8 +8,8 @@ import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useDefaultMediaMode } from "@/hooks/useDefaultMediaMode";
-import { useImports } from "@/hooks/useImports";
+import { useDefaultMediaMode } from "@/hooks/settings/useDefaultMediaMode";
+import { useImports } from "@/hooks/settings/useImports";
 
 import type { SettingsRoutes } from "./routes";
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
-import { addPhoto } from "@/test/exports";
-import { openSetting } from "@/test/settings";
+import { createPhone, tap } from "@/test/helpers/app";
+import { addPhoto } from "@/test/helpers/exports";
+import { openSetting } from "@/test/helpers/settings";
 
 test("the Add sheet starts with the default media choice", async () => {
   await openSetting(createPhone(), "Text and thumbnail");

@@ -8,7 +8,7 @@ import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useStorageUse } from "@/hooks/useStorageUse";
+import { useStorageUse } from "@/hooks/settings/useStorageUse";
 import { formatBytes } from "@/lib/format";
 
 export function StorageUsed(): ReactNode {

@@ -4,8 +4,8 @@ import { colorScheme } from "nativewind";
 import { type ReactNode, useEffect } from "react";
 
 import { Themed } from "@/components/ui/Themed";
-import { useAppSelector } from "@/hooks/useAppSelector";
-import { useSystemScheme } from "@/hooks/useSystemScheme";
+import { useAppSelector } from "@/hooks/app/useAppSelector";
+import { useSystemScheme } from "@/hooks/ui/useSystemScheme";
 import { paletteFor } from "@/lib/theme/palette";
 
 /** Applies the user's scheme and accent to the app and to the system's chrome around it. */

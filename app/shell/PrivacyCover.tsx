@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { useAccess } from "@/hooks/useAccess";
-import { useAppPhase } from "@/hooks/useAppPhase";
+import { useAppPhase } from "@/hooks/app/useAppPhase";
+import { useAccess } from "@/hooks/locks/useAccess";
 
 /** Covers an unlocked session whenever the app is not in front, as in the app switcher. */
 export function PrivacyCover(): ReactNode {

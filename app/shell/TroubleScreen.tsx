@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { Themed } from "@/components/ui/Themed";
-import { useSystemScheme } from "@/hooks/useSystemScheme";
+import { useSystemScheme } from "@/hooks/ui/useSystemScheme";
 import { paletteFor } from "@/lib/theme/palette";
 
 interface Props {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/app";
+import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/helpers/app";
 
 const anywhere = { includeHiddenElements: true };
 

@@ -8,7 +8,7 @@ import { ComposeButton } from "@/components/navigation/ComposeButton";
 import { HeaderRow } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { useCurrentFeed } from "@/hooks/useCurrentFeed";
+import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
 
 export function FeedTab(): ReactNode {
   const { navigate } = useNavigation();

@@ -10,10 +10,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import type { Feed } from "@/db/feeds";
-import { useFeeds } from "@/hooks/useFeeds";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useOpenFeed } from "@/hooks/useOpenFeed";
-import { useOpenFeedEditor } from "@/hooks/useOpenFeedEditor";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
+import { useOpenFeed } from "@/hooks/feeds/useOpenFeed";
+import { useOpenFeedEditor } from "@/hooks/feeds/useOpenFeedEditor";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 function FeedGrid({ feeds }: { feeds: Feed[] }) {
   const open = useOpenFeed();

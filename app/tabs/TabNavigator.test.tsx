@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { createPhone, switchToFeed } from "@/test/app";
+import { createPhone, switchToFeed } from "@/test/helpers/app";
 
 test("a wide window lists the feeds in a sidebar", async () => {
   const phone = createPhone();

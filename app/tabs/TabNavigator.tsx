@@ -7,7 +7,7 @@ import { Sidebar } from "@/components/navigation/Sidebar";
 import { TabPill } from "@/components/navigation/TabPill";
 import type { TabBarProps } from "@/components/navigation/tabs";
 import { UnderBar } from "@/components/ui/UnderBar";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 import { FeedTab } from "./FeedTab";
 import { LibraryTab } from "./LibraryTab";

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { FeedTitle } from "@/components/feeds/FeedTitle";
 import { LocalVideos } from "@/components/localFeeds/LocalVideos";
 import { SavedVideos } from "@/components/video/SavedVideos";
-import { useCurrentFeed } from "@/hooks/useCurrentFeed";
-import { useTabPillSpace } from "@/hooks/useTabPillSpace";
-import { useTurnOnFocus } from "@/hooks/useTurnOnFocus";
+import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
+import { useTurnOnFocus } from "@/hooks/playback/useTurnOnFocus";
+import { useTabPillSpace } from "@/hooks/ui/useTabPillSpace";
 
 export function WatchTab(): ReactNode {
   const feed = useCurrentFeed();

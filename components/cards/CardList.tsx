@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useContentPadding } from "@/hooks/useContentPadding";
+import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
 /** Leaves the last card clear of the tab pill and the floating button. */
 const SPACE_BELOW = 160;

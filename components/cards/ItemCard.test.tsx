@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, tap } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
+import { createPhone, expectCards, tap } from "@/test/helpers/app";
 
 import { CardFrame } from "./CardFrame";
 

@@ -4,8 +4,8 @@ import { type ComponentType, memo } from "react";
 import { Folded } from "@/components/item/Folded";
 import { StatusBanner } from "@/components/item/StatusBanner";
 import { Text } from "@/components/ui/Text";
-import { useItem } from "@/hooks/useItem";
-import { useOpenItem } from "@/hooks/useOpenItem";
+import { useItem } from "@/hooks/item/useItem";
+import { useOpenItem } from "@/hooks/item/useOpenItem";
 import type { ItemKind } from "@/lib/item";
 
 import type { CardBodyProps } from "./cardBody";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import type { Pages } from "@/hooks/usePages";
+import type { Pages } from "@/hooks/data/usePages";
 
 import { CardList } from "./CardList";
 import { type CardContext, ItemCard } from "./ItemCard";

@@ -6,7 +6,7 @@ import { SavedText } from "@/components/item/SavedText";
 import { Picture } from "@/components/ui/Picture";
 import { Text } from "@/components/ui/Text";
 import type { ShownItem } from "@/db/shownItems";
-import { useExcerpt } from "@/hooks/useExcerpt";
+import { useExcerpt } from "@/hooks/search/useExcerpt";
 
 /** A search result: short enough that several fit the screen, with the matching words marked. */
 export function ResultBody({ item, query }: { item: ShownItem; query: string }): ReactNode {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Frost } from "@/components/ui/Frost";
 import { UnderBar } from "@/components/ui/UnderBar";
-import { useContentPadding } from "@/hooks/useContentPadding";
+import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
 const GAP = 24;
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { EnrichedTextInput, type HtmlStyle, type TextShortcut } from "react-native-enriched-html";
 
-import { useAppearance } from "@/hooks/useAppearance";
-import type { Editor } from "@/hooks/useEditor";
+import type { Editor } from "@/hooks/compose/useEditor";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 import type { Palette } from "@/lib/theme/palette";
 
 const shortcuts: TextShortcut[] = [

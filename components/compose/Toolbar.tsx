@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import type { AttachmentActions } from "@/hooks/useAttachments";
-import type { Editor, Format } from "@/hooks/useEditor";
+import type { AttachmentActions } from "@/hooks/compose/useAttachments";
+import type { Editor, Format } from "@/hooks/compose/useEditor";
 
 import { LinkField } from "./LinkField";
 import { ToolButton, type ToolFace } from "./ToolButton";

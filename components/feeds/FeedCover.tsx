@@ -6,7 +6,7 @@ import { Picture } from "@/components/ui/Picture";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Feed } from "@/db/feeds";
-import { useFeedSummary } from "@/hooks/useFeedSummary";
+import { useFeedSummary } from "@/hooks/feeds/useFeedSummary";
 
 import { feedIcon } from "./feedLook";
 

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import type { Feed } from "@/db/feeds";
-import { useMoveFeed } from "@/hooks/useMoveFeed";
+import { useMoveFeed } from "@/hooks/feeds/useMoveFeed";
 
 import { feedIcon } from "./feedLook";
 

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
-import { useFeeds } from "@/hooks/useFeeds";
-import { useQuickFeed } from "@/hooks/useQuickFeed";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
+import { useQuickFeed } from "@/hooks/feeds/useQuickFeed";
 import { takesItems } from "@/lib/feed";
 import { toggled } from "@/lib/toggled";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { Group } from "@/components/ui/Group";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import type { FeedForm } from "@/hooks/useFeedForm";
-import { useHasBiometrics } from "@/hooks/useHasBiometrics";
+import type { FeedForm } from "@/hooks/feeds/useFeedForm";
+import { useHasBiometrics } from "@/hooks/locks/useHasBiometrics";
 
 export function PrivacyFields({ fields, change }: Pick<FeedForm, "fields" | "change">): ReactNode {
   const hasBiometrics = useHasBiometrics();

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { feel } from "@/components/ui/haptics";
 import type { Feed } from "@/db/feeds";
-import { useFeedItems } from "@/hooks/useFeedItems";
+import { useFeedItems } from "@/hooks/feeds/useFeedItems";
 import { formatItemCount } from "@/lib/format";
 
 import { HowToSave } from "./HowToSave";

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Shelf } from "@/db/shelves";
-import { useShelfCount } from "@/hooks/useShelfCount";
+import { useShelfCount } from "@/hooks/feeds/useShelfCount";
 import { formatItemCount, formatListCount } from "@/lib/format";
 
 import { shelfLooks } from "./feedLook";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { useServices } from "@/hooks/useServices";
+import { useServices } from "@/hooks/app/useServices";
 import { formatAge } from "@/lib/format";
 
 /** "@handle · Platform · 3h" on one line. The details give way first, so the age always shows. */

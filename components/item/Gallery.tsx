@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import type { CarouselRef } from "react-native-reanimated-carousel";
 
-import { useCurrentFeed } from "@/hooks/useCurrentFeed";
+import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
 
 import { MediaTile, type Slide } from "./MediaTile";
 import { Pager } from "./Pager";

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Picture } from "@/components/ui/Picture";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 import type { LinkPreview } from "@/lib/item";
 import { siteOf } from "@/lib/links";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { useIsWide } from "@/hooks/useIsWide";
+import { useIsWide } from "@/hooks/ui/useIsWide";
 
 import { isViewable, type MediaOwner, MediaTile, type Slide } from "./MediaTile";
 import { SlideFrame } from "./SlideFrame";

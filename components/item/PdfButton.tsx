@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { useHandoff } from "@/hooks/useHandoff";
+import { useHandoff } from "@/hooks/app/useHandoff";
 import type { Media } from "@/lib/item";
 
 /** Hands a kept PDF to another app. Without one it draws nothing. */

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Text as Inline, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { useOpenLink } from "@/hooks/useOpenLink";
-import { type ShownLine, useRichLines } from "@/hooks/useRichLines";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { type ShownLine, useRichLines } from "@/hooks/item/useRichLines";
 import type { Mark, Span } from "@/services/ownPosts/richLines";
 
 import { directionOf } from "./itemLook";

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { publishDraft } from "@/services/ownPosts/publish";
-import { createPhone, tap } from "@/test/app";
-import { written } from "@/test/ownPosts";
+import { createPhone, tap } from "@/test/helpers/app";
+import { written } from "@/test/helpers/ownPosts";
 
 async function showPost(richText: string) {
   const phone = createPhone();

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { Text as Inline } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 import { splitAtLinks } from "@/lib/splitAtLinks";
 
 import { directionOf } from "./itemLook";

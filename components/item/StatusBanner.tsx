@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
 import type { ShownItem } from "@/db/shownItems";
-import { useItemActions } from "@/hooks/useItemActions";
+import { useItemActions } from "@/hooks/item/useItemActions";
 
 /** Says what is still missing from an item, and why. For a whole one it draws nothing. */
 export function StatusBanner({ item }: { item: ShownItem }): ReactNode {

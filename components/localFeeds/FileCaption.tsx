@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import { useLocalDetails } from "@/hooks/useLocalDetails";
+import { useLocalDetails } from "@/hooks/localFeeds/useLocalDetails";
 import { formatBytes, formatDate } from "@/lib/format";
 import type { LocalEntry } from "@/services/localFeeds/scan";
 

@@ -7,7 +7,7 @@ import { Picture } from "@/components/ui/Picture";
 import { Touchable } from "@/components/ui/Touchable";
 import { localClip } from "@/components/video/clip";
 import { PlayableTile } from "@/components/video/PlayableTile";
-import { useVideoStill } from "@/hooks/useVideoStill";
+import { useVideoStill } from "@/hooks/localFeeds/useVideoStill";
 import type { LocalEntry } from "@/services/localFeeds/scan";
 
 import { FileCaption } from "./FileCaption";

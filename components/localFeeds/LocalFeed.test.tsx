@@ -5,9 +5,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { sql } from "drizzle-orm";
 
 import type { FeedFields } from "@/db/feeds";
-import { createPhone, switchToFeed, tap } from "@/test/app";
-import { folderWith } from "@/test/localFolder";
-import { giveCardsHeight, loadedFiles, playingFiles } from "@/test/videos";
+import { createPhone, switchToFeed, tap } from "@/test/helpers/app";
+import { folderWith } from "@/test/helpers/localFolder";
+import { giveCardsHeight, loadedFiles, playingFiles } from "@/test/helpers/videos";
 
 beforeAll(giveCardsHeight);
 

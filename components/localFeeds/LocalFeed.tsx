@@ -4,8 +4,8 @@ import { CardList } from "@/components/cards/CardList";
 import { feel } from "@/components/ui/haptics";
 import { Text } from "@/components/ui/Text";
 import type { Feed } from "@/db/feeds";
-import { useLocalEntries } from "@/hooks/useLocalEntries";
-import { useRescanOnOpen } from "@/hooks/useRescanOnOpen";
+import { useLocalEntries } from "@/hooks/localFeeds/useLocalEntries";
+import { useRescanOnOpen } from "@/hooks/localFeeds/useRescanOnOpen";
 import { pluralize } from "@/lib/format";
 
 import { LocalCard } from "./LocalCard";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { MissingItem } from "@/components/item/MissingItem";
 import { PhotoPager } from "@/components/photos/PhotoPager";
 import type { Feed } from "@/db/feeds";
-import { useLocalEntries } from "@/hooks/useLocalEntries";
+import { useLocalEntries } from "@/hooks/localFeeds/useLocalEntries";
 
 export function LocalPhotos({ feed, startAt }: { feed: Feed; startAt: string }): ReactNode {
   const photos = useLocalEntries(feed)

@@ -5,8 +5,8 @@ import { NoVideos } from "@/components/video/NoVideos";
 import { VideoPage } from "@/components/video/VideoPage";
 import { type PagerFrame, VideoPager } from "@/components/video/VideoPager";
 import type { Feed } from "@/db/feeds";
-import { useLocalEntries } from "@/hooks/useLocalEntries";
-import { useRescanOnOpen } from "@/hooks/useRescanOnOpen";
+import { useLocalEntries } from "@/hooks/localFeeds/useLocalEntries";
+import { useRescanOnOpen } from "@/hooks/localFeeds/useRescanOnOpen";
 import type { LocalEntry } from "@/services/localFeeds/scan";
 
 import { FileCaption } from "./FileCaption";

@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Spinner } from "@/components/ui/Spinner";
 import type { Feed } from "@/db/feeds";
-import type { LocalEntries } from "@/hooks/useLocalEntries";
-import { useOpenFeedEditor } from "@/hooks/useOpenFeedEditor";
+import { useOpenFeedEditor } from "@/hooks/feeds/useOpenFeedEditor";
+import type { LocalEntries } from "@/hooks/localFeeds/useLocalEntries";
 
 interface Props {
   feed: Feed;

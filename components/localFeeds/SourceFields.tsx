@@ -4,8 +4,8 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
-import type { FeedForm } from "@/hooks/useFeedForm";
-import { useSourcePicker } from "@/hooks/useSourcePicker";
+import type { FeedForm } from "@/hooks/feeds/useFeedForm";
+import { useSourcePicker } from "@/hooks/localFeeds/useSourcePicker";
 import { itemKinds } from "@/lib/item";
 import { limits } from "@/lib/limits";
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { useAppearance } from "@/hooks/useAppearance";
-import { useTabPillSpace } from "@/hooks/useTabPillSpace";
+import { useAppearance } from "@/hooks/ui/useAppearance";
+import { useTabPillSpace } from "@/hooks/ui/useTabPillSpace";
 
 /** The floating button. It shows a pen, since + in the header saves a link. */
 export function ComposeButton(): ReactNode {

@@ -8,9 +8,9 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
-import { useCurrentFeed } from "@/hooks/useCurrentFeed";
-import { useFeeds } from "@/hooks/useFeeds";
-import { useOpenFeed } from "@/hooks/useOpenFeed";
+import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
+import { useFeeds } from "@/hooks/feeds/useFeeds";
+import { useOpenFeed } from "@/hooks/feeds/useOpenFeed";
 
 import { type TabBarProps, tabs } from "./tabs";
 

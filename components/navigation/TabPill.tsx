@@ -5,9 +5,9 @@ import { Frost } from "@/components/ui/Frost";
 import { Icon } from "@/components/ui/Icon";
 import { Themed } from "@/components/ui/Themed";
 import { Touchable } from "@/components/ui/Touchable";
-import { useAppearance } from "@/hooks/useAppearance";
-import { useDarkAppearance } from "@/hooks/useDarkAppearance";
-import { useTabPillSpace } from "@/hooks/useTabPillSpace";
+import { useAppearance } from "@/hooks/ui/useAppearance";
+import { useDarkAppearance } from "@/hooks/ui/useDarkAppearance";
+import { useTabPillSpace } from "@/hooks/ui/useTabPillSpace";
 
 import { type TabBarProps, tabs } from "./tabs";
 

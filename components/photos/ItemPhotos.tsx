@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { slidesOf } from "@/components/item/MediaTile";
 import { MissingItem } from "@/components/item/MissingItem";
 import type { ShownItem } from "@/db/shownItems";
-import { useFileUri } from "@/hooks/useFileUri";
-import { useItem } from "@/hooks/useItem";
+import { useFileUri } from "@/hooks/data/useFileUri";
+import { useItem } from "@/hooks/item/useItem";
 
 import { PhotoPager } from "./PhotoPager";
 

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { CloseViewer } from "@/components/video/CloseViewer";
 import { DarkScreen } from "@/components/video/DarkScreen";
 import { Shade } from "@/components/video/Shade";
-import { usePageIndex } from "@/hooks/usePageIndex";
+import { usePageIndex } from "@/hooks/ui/usePageIndex";
 
 import { type Photo, ZoomablePhoto } from "./ZoomablePhoto";
 

@@ -7,7 +7,7 @@ import Animated from "react-native-reanimated";
 import type { PageSize } from "@/components/item/Pager";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { useZoom, type ZoomControl } from "@/hooks/useZoom";
+import { useZoom, type ZoomControl } from "@/hooks/ui/useZoom";
 
 export interface Photo {
   uri: string;

@@ -6,10 +6,10 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { WebFrame } from "@/components/ui/WebFrame";
 import type { ShownItem } from "@/db/shownItems";
-import { useOpenLink } from "@/hooks/useOpenLink";
-import { useReaderFrame } from "@/hooks/useReaderFrame";
-import { useReaderPage } from "@/hooks/useReaderPage";
-import type { ReadingPlace } from "@/hooks/useReadingPlace";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useReaderFrame } from "@/hooks/reader/useReaderFrame";
+import { useReaderPage } from "@/hooks/reader/useReaderPage";
+import type { ReadingPlace } from "@/hooks/reader/useReadingPlace";
 
 interface Props {
   item: ShownItem;

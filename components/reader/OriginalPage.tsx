@@ -7,8 +7,8 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { WebFrame } from "@/components/ui/WebFrame";
 import type { ShownItem } from "@/db/shownItems";
-import { useOpenLink } from "@/hooks/useOpenLink";
-import { useSnapshotPath } from "@/hooks/useSnapshotPath";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useSnapshotPath } from "@/hooks/reader/useSnapshotPath";
 import { formatDate } from "@/lib/format";
 
 /** The "Original page" tab: the snapshot, with a way to the page as it is today. */

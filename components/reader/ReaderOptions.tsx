@@ -5,8 +5,8 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useReaderFonts } from "@/hooks/useReaderFonts";
-import { useReaderPrefs } from "@/hooks/useReaderPrefs";
+import { useReaderFonts } from "@/hooks/reader/useReaderFonts";
+import { useReaderPrefs } from "@/hooks/reader/useReaderPrefs";
 import { readerFonts, readerSizes, readerThemes } from "@/lib/readerPrefs";
 import { readerPaletteFor } from "@/lib/theme/readerPalette";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import type { ExportOutcome } from "@/hooks/useExport";
+import type { ExportOutcome } from "@/hooks/settings/useExport";
 import { formatBytes, pluralize } from "@/lib/format";
 import { limits } from "@/lib/limits";
 

@@ -6,7 +6,7 @@ import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import type { ImportProgress } from "@/db/imports";
-import { useImportActions } from "@/hooks/useImportActions";
+import { useImportActions } from "@/hooks/settings/useImportActions";
 import { pluralize } from "@/lib/format";
 
 import { importNotes } from "./importNotes";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Fact } from "@/components/ui/Fact";
 import { Group } from "@/components/ui/Group";
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/hooks/settings/useSettings";
 import { pluralize } from "@/lib/format";
 import type { ImportPlan } from "@/services/import/planImport";
 import type { ImportChoices } from "@/services/import/startImport";

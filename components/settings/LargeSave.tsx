@@ -6,9 +6,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Picture } from "@/components/ui/Picture";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useItem } from "@/hooks/useItem";
-import { useOpenItem } from "@/hooks/useOpenItem";
-import { useRemoveMedia } from "@/hooks/useRemoveMedia";
+import { useItem } from "@/hooks/item/useItem";
+import { useOpenItem } from "@/hooks/item/useOpenItem";
+import { useRemoveMedia } from "@/hooks/settings/useRemoveMedia";
 import { formatBytes } from "@/lib/format";
 
 export function LargeSave({ id }: { id: string }): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { useReaderFonts } from "@/hooks/useReaderFonts";
-import { useReaderLook } from "@/hooks/useReaderLook";
+import { useReaderFonts } from "@/hooks/reader/useReaderFonts";
+import { useReaderLook } from "@/hooks/reader/useReaderLook";
 
 /** Tall enough for the largest size, so that the controls below it stay under the thumb. */
 export function ReaderSample(): ReactNode {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, type Phone, tap } from "@/test/app";
+import { createPhone, type Phone, tap } from "@/test/helpers/app";
 
 function phoneWithFolder() {
   const phone = createPhone();

@@ -5,7 +5,7 @@ import { Group } from "@/components/ui/Group";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { Row } from "@/components/ui/Row";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useSync } from "@/hooks/useSync";
+import { useSync } from "@/hooks/settings/useSync";
 
 import { SyncBanner } from "./SyncBanner";
 

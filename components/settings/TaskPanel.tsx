@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
-import type { TaskControl } from "@/hooks/useTask";
+import type { TaskControl } from "@/hooks/settings/useTask";
 
 import { Panel } from "./Panel";
 

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform, ScrollView, View } from "react-native";
 
 import type { DialogRequest } from "@/context/FeedbackContext";
-import { useDismissKeyboard } from "@/hooks/useDismissKeyboard";
+import { useDismissKeyboard } from "@/hooks/ui/useDismissKeyboard";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, TextInput, type TextInputProps, View } from "react-native";
 
-import { useAppearance } from "@/hooks/useAppearance";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 import { Text } from "./Text";
 

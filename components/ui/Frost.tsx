@@ -3,7 +3,7 @@ import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BlurTargetContext } from "@/context/ChromeContext";
-import { useAppearance } from "@/hooks/useAppearance";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 /** Frosted glass that fills its parent, behind the parent's other children. */
 export function Frost(): ReactNode {

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 
-import { useAppearance } from "@/hooks/useAppearance";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 import type { Tone } from "./Text";
 

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { useFileUri } from "@/hooks/useFileUri";
+import { useFileUri } from "@/hooks/data/useFileUri";
 
 import { Icon } from "./Icon";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { useContentPadding } from "@/hooks/useContentPadding";
+import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
 import { Screen, type ScreenProps } from "./Screen";
 

@@ -6,9 +6,9 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useDismissKeyboard } from "@/hooks/useDismissKeyboard";
-import { useIsWide } from "@/hooks/useIsWide";
-import { useSheetDrag } from "@/hooks/useSheetDrag";
+import { useDismissKeyboard } from "@/hooks/ui/useDismissKeyboard";
+import { useIsWide } from "@/hooks/ui/useIsWide";
+import { useSheetDrag } from "@/hooks/ui/useSheetDrag";
 
 import { Button } from "./Button";
 import { Scrim } from "./Scrim";

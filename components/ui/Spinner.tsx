@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { useAppearance } from "@/hooks/useAppearance";
+import { useAppearance } from "@/hooks/ui/useAppearance";
 
 export function Spinner({ label }: { label: string }): ReactNode {
   const { palette } = useAppearance();

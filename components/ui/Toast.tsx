@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import type { ToastRequest } from "@/context/FeedbackContext";
-import { useTabPillSpace } from "@/hooks/useTabPillSpace";
+import { useTabPillSpace } from "@/hooks/ui/useTabPillSpace";
 
 import { feel } from "./haptics";
 import { Icon } from "./Icon";

@@ -6,9 +6,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ShownItem } from "@/db/shownItems";
-import { useEpisodePlayer } from "@/hooks/useEpisodePlayer";
-import type { FilePlayer } from "@/hooks/useFilePlayer";
-import { useItemActions } from "@/hooks/useItemActions";
+import { useItemActions } from "@/hooks/item/useItemActions";
+import { useEpisodePlayer } from "@/hooks/playback/useEpisodePlayer";
+import type { FilePlayer } from "@/hooks/playback/useFilePlayer";
 
 import { CannotPlay } from "./CannotPlay";
 import { SeekBar } from "./SeekBar";

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useFileUri } from "@/hooks/useFileUri";
+import { useFileUri } from "@/hooks/data/useFileUri";
 
 /** A dim blur of a video's poster, which fills the room that the video's shape leaves. */
 export function Backdrop({ posterPath }: { posterPath: string | null }): ReactNode {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 
 const reasons = {
   offline: { icon: "cloud-offline-outline", message: "You're offline, and this plays online" },

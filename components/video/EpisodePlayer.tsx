@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import type { ShownItem } from "@/db/shownItems";
-import { useFileUri } from "@/hooks/useFileUri";
-import { useTurn } from "@/hooks/useTurn";
+import { useFileUri } from "@/hooks/data/useFileUri";
+import { useTurn } from "@/hooks/playback/useTurn";
 
 import { AudioPlayer } from "./AudioPlayer";
 import { CannotPlay } from "./CannotPlay";

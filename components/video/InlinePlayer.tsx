@@ -3,9 +3,9 @@ import { Pressable, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { useOutOfSight } from "@/hooks/useOutOfSight";
-import type { Turn } from "@/hooks/useTurn";
-import { useVideoFile } from "@/hooks/useVideoFile";
+import type { Turn } from "@/hooks/playback/useTurn";
+import { useVideoFile } from "@/hooks/playback/useVideoFile";
+import { useOutOfSight } from "@/hooks/ui/useOutOfSight";
 
 import { Backdrop } from "./Backdrop";
 import { CannotPlay } from "./CannotPlay";

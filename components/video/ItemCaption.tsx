@@ -7,7 +7,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ShownItem } from "@/db/shownItems";
-import { useOpenItem } from "@/hooks/useOpenItem";
+import { useOpenItem } from "@/hooks/item/useOpenItem";
 
 import type { Clip } from "./clip";
 import { OriginalButton } from "./OriginalButton";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { usePlayback } from "@/hooks/usePlayback";
-import { useWatched } from "@/hooks/useWatched";
+import { useWatched } from "@/hooks/app/useWatched";
+import { usePlayback } from "@/hooks/playback/usePlayback";
 
 /** Mutes every video, until it is pressed again. */
 export function MuteButton({ isBare }: { isBare?: boolean }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { WebFrame } from "@/components/ui/WebFrame";
-import { useOfficialPlayer } from "@/hooks/useOfficialPlayer";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useOfficialPlayer } from "@/hooks/playback/useOfficialPlayer";
 
 import { CannotPlay } from "./CannotPlay";
 import type { OnlineClip } from "./clip";

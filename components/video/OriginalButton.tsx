@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
 
 import type { OnlineClip } from "./clip";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Touchable } from "@/components/ui/Touchable";
-import { useTurn } from "@/hooks/useTurn";
+import { useTurn } from "@/hooks/playback/useTurn";
 
 import type { FileClip, OnlineClip } from "./clip";
 import { InlinePlayer } from "./InlinePlayer";

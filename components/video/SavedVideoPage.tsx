@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { VideoRef } from "@/db/videos";
-import { useFileUri } from "@/hooks/useFileUri";
-import { useItem } from "@/hooks/useItem";
+import { useFileUri } from "@/hooks/data/useFileUri";
+import { useItem } from "@/hooks/item/useItem";
 
 import { clipAt } from "./clip";
 import { ItemCaption } from "./ItemCaption";

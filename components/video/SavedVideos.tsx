@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { Feed } from "@/db/feeds";
 import type { VideoRef } from "@/db/videos";
-import { useSavedVideos } from "@/hooks/useSavedVideos";
+import { useSavedVideos } from "@/hooks/playback/useSavedVideos";
 
 import { NoVideos } from "./NoVideos";
 import { SavedVideoPage } from "./SavedVideoPage";

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { BAR_TEXT_SCALE } from "@/components/ui/Header";
 import { Text } from "@/components/ui/Text";
-import type { FilePlayer } from "@/hooks/useFilePlayer";
+import type { FilePlayer } from "@/hooks/playback/useFilePlayer";
 import { formatDuration } from "@/lib/format";
 
 const STEP_SEC = 10;

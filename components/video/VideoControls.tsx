@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
-import type { FilePlayer } from "@/hooks/useFilePlayer";
+import type { FilePlayer } from "@/hooks/playback/useFilePlayer";
 
 import { MuteButton } from "./MuteButton";
 import { SeekBar } from "./SeekBar";

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Picture } from "@/components/ui/Picture";
 import { Touchable } from "@/components/ui/Touchable";
-import { useIsLow } from "@/hooks/useIsLow";
-import type { Turn } from "@/hooks/useTurn";
-import { useVideoFile } from "@/hooks/useVideoFile";
+import type { Turn } from "@/hooks/playback/useTurn";
+import { useVideoFile } from "@/hooks/playback/useVideoFile";
+import { useIsLow } from "@/hooks/ui/useIsLow";
 
 import { Backdrop } from "./Backdrop";
 import { CannotPlay } from "./CannotPlay";

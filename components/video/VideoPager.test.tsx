@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createPhone, switchToFeed, tap } from "@/test/app";
 import { players } from "@/test/fakes/expoVideo";
 import { mp4 } from "@/test/fakes/Web";
+import { createPhone, switchToFeed, tap } from "@/test/helpers/app";
 import {
   giveCardsHeight,
   keptVideo,
@@ -13,7 +13,7 @@ import {
   playingPlayer,
   playUntil,
   youTubeVideo,
-} from "@/test/videos";
+} from "@/test/helpers/videos";
 
 beforeAll(giveCardsHeight);
 

@@ -4,8 +4,8 @@ import type { CarouselRef } from "react-native-reanimated-carousel";
 
 import { Pager } from "@/components/item/Pager";
 import { IconButton } from "@/components/ui/IconButton";
-import { usePageIndex } from "@/hooks/usePageIndex";
-import type { Turn } from "@/hooks/useTurn";
+import type { Turn } from "@/hooks/playback/useTurn";
+import { usePageIndex } from "@/hooks/ui/usePageIndex";
 
 import { DarkScreen } from "./DarkScreen";
 import type { PageState } from "./VideoPage";

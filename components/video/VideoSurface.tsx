@@ -2,7 +2,7 @@ import { VideoView } from "expo-video";
 import type { ReactNode } from "react";
 
 import { Touchable } from "@/components/ui/Touchable";
-import type { FilePlayer } from "@/hooks/useFilePlayer";
+import type { FilePlayer } from "@/hooks/playback/useFilePlayer";
 
 import { PlayMark } from "./PlayMark";
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { toEmbedHtml } from "@/lib/embed";
-import { createPhone, switchToFeed, tap } from "@/test/app";
+import { createPhone, switchToFeed, tap } from "@/test/helpers/app";
 import {
   keptVideo,
   launchWith,
@@ -11,7 +11,7 @@ import {
   playingFiles,
   playingPlayer,
   youTubeVideo,
-} from "@/test/videos";
+} from "@/test/helpers/videos";
 
 test("a tile says where its video plays, and how long it is", async () => {
   await launchWith(keptVideo("Surf", { durationSec: 65 }), youTubeVideo("Talk"));

@@ -7,9 +7,9 @@ import type { MediaOwner, Slide } from "@/components/item/MediaTile";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Picture } from "@/components/ui/Picture";
-import { useFileUri } from "@/hooks/useFileUri";
-import { useItem } from "@/hooks/useItem";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useOpenLink } from "@/hooks/app/useOpenLink";
+import { useFileUri } from "@/hooks/data/useFileUri";
+import { useItem } from "@/hooks/item/useItem";
 import { formatDuration } from "@/lib/format";
 
 import { type Clip, clipOf } from "./clip";

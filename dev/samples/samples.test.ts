@@ -6,7 +6,7 @@ import { fetchAndStore } from "@/services/saving/fetchAndStore";
 import type { Transport } from "@/services/seams";
 import { createFakeImages } from "@/test/fakes/Images";
 import { createFakeWeb } from "@/test/fakes/Web";
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { answerSample } from "./answer";
 import { fillSampleLibrary } from "./fill";

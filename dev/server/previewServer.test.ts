@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { get, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 
-import { startLocalServer } from "@/test/localServer";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { startLocalServer } from "@/test/helpers/localServer";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { createPreviewServer } from "./previewServer";
 

@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { articlePage } from "@/test/fakes/Fetcher";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { runCapture, UsageError } from "./runCapture";
 

@@ -6,7 +6,7 @@ import { gzipSync } from "node:zlib";
 import { createFetchTransport } from "@/services/http/fetchTransport";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { jpeg } from "@/test/fakes/Web";
-import { startLocalServer } from "@/test/localServer";
+import { startLocalServer } from "@/test/helpers/localServer";
 
 import { createFetcher } from "./fetcher";
 

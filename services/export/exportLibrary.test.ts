@@ -5,13 +5,13 @@ import JSZip from "jszip";
 
 import { deleteItem } from "@/services/library/items";
 import { removeMedia } from "@/services/storage/removeMedia";
-import { addPhoto, exportFiles, limitPartsTo, textInZip } from "@/test/exports";
 import { createFakeDevice } from "@/test/fakes/Device";
 import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
-import { listIn } from "@/test/imports";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
-import { cancelledAt, unwatched } from "@/test/task";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { addPhoto, exportFiles, limitPartsTo, textInZip } from "@/test/helpers/exports";
+import { listIn } from "@/test/helpers/imports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
+import { cancelledAt, unwatched } from "@/test/helpers/task";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { exportAsOneZip, exportToFolder } from "./exportLibrary";
 

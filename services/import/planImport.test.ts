@@ -1,7 +1,7 @@
 import { rememberUrl } from "@/db/duplicates";
 import { deleteItem } from "@/services/library/items";
-import { numberedLinks, planOf, sample } from "@/test/imports";
-import { createTestLibrary } from "@/test/library";
+import { numberedLinks, planOf, sample } from "@/test/helpers/imports";
+import { createTestLibrary } from "@/test/helpers/library";
 
 const tides = "https://example.com/tides";
 

@@ -1,7 +1,7 @@
 import { limits } from "@/lib/limits";
 import { createFakeWeb } from "@/test/fakes/Web";
-import { createTestLibrary } from "@/test/library";
-import { unwatched } from "@/test/task";
+import { createTestLibrary } from "@/test/helpers/library";
+import { unwatched } from "@/test/helpers/task";
 
 import { planPickedFile } from "./planPickedFile";
 

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { expected, linksIn, listIn, sample, zipOf } from "@/test/imports";
+import { expected, linksIn, listIn, sample, zipOf } from "@/test/helpers/imports";
 
 const textOf = (name: string) =>
   sample(name)

@@ -1,5 +1,5 @@
 import { limits } from "@/lib/limits";
-import { expected, linksIn, listIn, sample, zipOf } from "@/test/imports";
+import { expected, linksIn, listIn, sample, zipOf } from "@/test/helpers/imports";
 
 const [a, b] = ["https://example.com/a", "https://example.org/b"];
 const both = { links: [a, b], skipped: 0 };

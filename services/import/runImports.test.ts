@@ -2,8 +2,8 @@ import { listImports } from "@/db/imports";
 import { nextDueJob, updateJob } from "@/db/jobs";
 import { giveUp } from "@/services/saving/endJob";
 import { refetchItems } from "@/services/saving/refetch";
-import { importInto, numberedLinks } from "@/test/imports";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
+import { importInto, numberedLinks } from "@/test/helpers/imports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
 
 import { cancelImport, setImportPaused } from "./runImports";
 

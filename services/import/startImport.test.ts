@@ -5,8 +5,8 @@ import { findJob } from "@/db/jobs";
 import { deleteItem } from "@/services/library/items";
 import { fetchAndStore } from "@/services/saving/fetchAndStore";
 import { createFakeDevice } from "@/test/fakes/Device";
-import { importInto, numberedLinks, planOf, sample } from "@/test/imports";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
+import { importInto, numberedLinks, planOf, sample } from "@/test/helpers/imports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
 
 import { startImport } from "./startImport";
 

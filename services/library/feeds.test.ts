@@ -1,6 +1,6 @@
 import { findFeed, listFeeds } from "@/db/feeds";
 import { HOME_FEED_ID } from "@/lib/feed";
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { deleteFeed, editFeed, feedErrors, moveFeed, newFeedFields } from "./feeds";
 

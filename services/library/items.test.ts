@@ -3,8 +3,8 @@ import { sql } from "drizzle-orm";
 
 import { shelfPage } from "@/db/shelves";
 import { fakePost } from "@/test/fakes/posts";
-import { allPages, createTestLibrary } from "@/test/library";
-import { createSaver } from "@/test/saving";
+import { allPages, createTestLibrary } from "@/test/helpers/library";
+import { createSaver } from "@/test/helpers/saving";
 
 import { deleteItem, markRead, purgeExpiredItems, purgeItems, undeleteItem } from "./items";
 

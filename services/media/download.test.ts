@@ -2,7 +2,7 @@ import { limits, MB } from "@/lib/limits";
 import { createHttp } from "@/services/http/createHttp";
 import { STORAGE_FULL } from "@/services/storage/space";
 import { createNodeFiles } from "@/test/fakes/Files";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { download } from "./download";
 

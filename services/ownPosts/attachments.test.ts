@@ -1,8 +1,8 @@
 import { limits } from "@/lib/limits";
 import { STORAGE_FULL } from "@/services/storage/space";
 import { createFakeImages } from "@/test/fakes/Images";
-import { createTestLibrary } from "@/test/library";
-import { attached, opened, pickedPhoto, pickedVideo, written } from "@/test/ownPosts";
+import { createTestLibrary } from "@/test/helpers/library";
+import { attached, opened, pickedPhoto, pickedVideo, written } from "@/test/helpers/ownPosts";
 
 import { attachLink, attachMedia, detachMedia } from "./attachments";
 

@@ -3,8 +3,8 @@ import { millisecondsInHour } from "date-fns/constants";
 import { listDrafts } from "@/db/drafts";
 import { deleteFeed } from "@/services/library/feeds";
 import { purgeItems } from "@/services/library/items";
-import { createTestLibrary } from "@/test/library";
-import { attached, opened, written } from "@/test/ownPosts";
+import { createTestLibrary } from "@/test/helpers/library";
+import { attached, opened, written } from "@/test/helpers/ownPosts";
 
 import { discardDraft, dropIdleDrafts, openDraft, reviseDraft } from "./drafts";
 import { publishDraft } from "./publish";

@@ -2,8 +2,8 @@ import { listDrafts } from "@/db/drafts";
 import { page } from "@/test/fakes/Fetcher";
 import { createFakeImages } from "@/test/fakes/Images";
 import { createFakeWeb, jpeg, type Route, unreachable } from "@/test/fakes/Web";
-import { createTestLibrary } from "@/test/library";
-import { opened } from "@/test/ownPosts";
+import { createTestLibrary } from "@/test/helpers/library";
+import { opened } from "@/test/helpers/ownPosts";
 
 import { attachLink } from "./attachments";
 import { discardDraft } from "./drafts";

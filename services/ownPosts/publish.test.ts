@@ -4,8 +4,8 @@ import { itemFiles } from "@/db/schema";
 import { deleteItem } from "@/services/library/items";
 import { checkRecord } from "@/services/records/checkRecord";
 import { readItemRecord } from "@/services/records/readRecords";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
-import { attached, opened, pickedVideo, written } from "@/test/ownPosts";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
+import { attached, opened, pickedVideo, written } from "@/test/helpers/ownPosts";
 
 import { attachLink, detachMedia } from "./attachments";
 import { publishDraft } from "./publish";

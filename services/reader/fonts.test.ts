@@ -1,5 +1,5 @@
 import { createNodeFiles } from "@/test/fakes/Files";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { installFonts } from "./fonts";
 

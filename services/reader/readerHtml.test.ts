@@ -1,9 +1,9 @@
 import { parseHTML } from "linkedom";
 
 import { readerPaletteFor } from "@/lib/theme/readerPalette";
-import { activeMarkup } from "@/test/activeMarkup";
-import { createTestLibrary, type TestItem } from "@/test/library";
-import { SITE } from "@/test/snapshots";
+import { activeMarkup } from "@/test/helpers/activeMarkup";
+import { createTestLibrary, type TestItem } from "@/test/helpers/library";
+import { SITE } from "@/test/helpers/snapshots";
 
 import type { ReaderLook } from "./look";
 import { readerHtml } from "./readerHtml";

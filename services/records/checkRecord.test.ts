@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { HOME_FEED_ID } from "@/lib/feed";
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { checkRecord } from "./checkRecord";
 import { readFeedRecord, readItemRecord } from "./readRecords";

@@ -1,7 +1,7 @@
 import { showArticle } from "@/db/shownItems";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { jpeg } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 import { createHousehold } from "@/test/sync/devices";
 
 const link = "https://example.com/tides";

@@ -1,9 +1,15 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 
 import { STORAGE_FULL } from "@/services/storage/space";
-import { addPhoto, editInZip, exportFiles, limitPartsTo, restoreFiles } from "@/test/exports";
-import { zipOf } from "@/test/imports";
-import { createTestLibrary } from "@/test/library";
+import {
+  addPhoto,
+  editInZip,
+  exportFiles,
+  limitPartsTo,
+  restoreFiles,
+} from "@/test/helpers/exports";
+import { zipOf } from "@/test/helpers/imports";
+import { createTestLibrary } from "@/test/helpers/library";
 
 let beside: string;
 let first: string;

@@ -1,9 +1,9 @@
 import { readCopy } from "@/db/copies";
 import { removeMedia } from "@/services/storage/removeMedia";
-import { exportFiles, restoreFiles } from "@/test/exports";
 import { createFakeImages } from "@/test/fakes/Images";
 import { fakePost } from "@/test/fakes/posts";
-import { createSaver } from "@/test/saving";
+import { exportFiles, restoreFiles } from "@/test/helpers/exports";
+import { createSaver } from "@/test/helpers/saving";
 
 async function exportThenRemoveMedia({ isVideoExported = true } = {}) {
   const post = fakePost({ media: ["video"] });

@@ -4,6 +4,7 @@ import { readArticle } from "@/db/copies";
 import { findFeed } from "@/db/feeds";
 import { deleteFeed, editFeed } from "@/services/library/feeds";
 import { deleteItem, purgeItems } from "@/services/library/items";
+import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
 import {
   addPhoto,
   editInZip,
@@ -11,10 +12,9 @@ import {
   limitPartsTo,
   restoreFiles,
   storeFile,
-} from "@/test/exports";
-import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
-import { unwatched } from "@/test/task";
+} from "@/test/helpers/exports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
+import { unwatched } from "@/test/helpers/task";
 
 import { restoreLibrary } from "./restoreLibrary";
 import { sourcesIn } from "./sources";

@@ -9,8 +9,8 @@ import { itemKinds, itemStatuses, mediaModes } from "@/lib/item";
 import { deleteFeed } from "@/services/library/feeds";
 import { markRead, saveProgress } from "@/services/library/items";
 import { resealSnapshot } from "@/services/snapshot/resealSnapshot";
-import { exportFiles, limitPartsTo, restoreFiles, storeFile } from "@/test/exports";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
+import { exportFiles, limitPartsTo, restoreFiles, storeFile } from "@/test/helpers/exports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
 
 const words = fc.option(fc.string({ unit: "grapheme" }));
 

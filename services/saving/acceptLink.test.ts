@@ -1,7 +1,7 @@
 import { deleteItem } from "@/services/library/items";
 import { articlePage, notFound } from "@/test/fakes/Fetcher";
 import { fakePost } from "@/test/fakes/posts";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 const link = "https://example.com/tides";
 

@@ -1,4 +1,4 @@
-import { createQueue, fail, HOUR, pass } from "@/test/queue";
+import { createQueue, fail, HOUR, pass } from "@/test/helpers/queue";
 
 import { retryPending } from "./queue";
 import { refetchItems } from "./refetch";

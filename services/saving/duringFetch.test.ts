@@ -4,7 +4,7 @@ import { removeMedia } from "@/services/storage/removeMedia";
 import { articlePage, notFound } from "@/test/fakes/Fetcher";
 import { createFakeImages } from "@/test/fakes/Images";
 import { type Answer, jpeg } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 import { refetchItems } from "./refetch";
 

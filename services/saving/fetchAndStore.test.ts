@@ -3,7 +3,7 @@ import { purgeItems } from "@/services/library/items";
 import { articlePage, notFound, timeout } from "@/test/fakes/Fetcher";
 import { fakePost } from "@/test/fakes/posts";
 import { html, jpeg } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 const link = "https://example.com/tides";
 const [crab, gull] = ["https://example.com/crab.jpg", "https://example.com/gull.jpg"];

@@ -2,8 +2,8 @@ import { readArticle, readCopy } from "@/db/copies";
 import { articlePage, notFound, page } from "@/test/fakes/Fetcher";
 import { fakePost } from "@/test/fakes/posts";
 import { html, jpeg } from "@/test/fakes/Web";
-import { importInto } from "@/test/imports";
-import { createSaver } from "@/test/saving";
+import { importInto } from "@/test/helpers/imports";
+import { createSaver } from "@/test/helpers/saving";
 
 const link = "https://example.com/tides";
 const photo = (name: string) => ({ type: "image", url: `https://files.example/${name}` });

@@ -1,6 +1,6 @@
 import { updateFetchState } from "@/db/items";
 import { removeJob } from "@/db/jobs";
-import { createQueue, fail, HOUR, pass } from "@/test/queue";
+import { createQueue, fail, HOUR, pass } from "@/test/helpers/queue";
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.clearAllTimers());

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 
 import { removeJob } from "@/db/jobs";
 import { deleteItem } from "@/services/library/items";
-import { createQueue, fail, hang, HOUR, MINUTE, pass } from "@/test/queue";
+import { createQueue, fail, hang, HOUR, MINUTE, pass } from "@/test/helpers/queue";
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.clearAllTimers());

@@ -1,7 +1,7 @@
 import { readArticle, readCopy } from "@/db/copies";
 import { articlePage, articleParagraphs, notFound, page, timeout } from "@/test/fakes/Fetcher";
 import { fakePost } from "@/test/fakes/posts";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 import { refetchItems } from "./refetch";
 

@@ -2,7 +2,7 @@ import { rememberUrl } from "@/db/duplicates";
 import { updateJob } from "@/db/jobs";
 import { articlePage, articleParagraphs, page } from "@/test/fakes/Fetcher";
 import { jpeg, json, redirect } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 const link = "https://example.com/tides";
 const shortLink = "https://short.example/t";

@@ -1,5 +1,5 @@
 import { updateJob } from "@/db/jobs";
-import { createQueue, fail, hang, HOUR, MINUTE, pass } from "@/test/queue";
+import { createQueue, fail, hang, HOUR, MINUTE, pass } from "@/test/helpers/queue";
 
 import { refetchItems } from "./refetch";
 

@@ -1,5 +1,5 @@
 import { limits } from "@/lib/limits";
-import { kept, SITE, snapshotOf } from "@/test/snapshots";
+import { kept, SITE, snapshotOf } from "@/test/helpers/snapshots";
 
 import { buildSnapshot } from "./buildSnapshot";
 

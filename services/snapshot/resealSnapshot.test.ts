@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
-import { activeMarkup } from "@/test/activeMarkup";
-import { kept, SITE, snapshotOf } from "@/test/snapshots";
+import { activeMarkup } from "@/test/helpers/activeMarkup";
+import { kept, SITE, snapshotOf } from "@/test/helpers/snapshots";
 
 import { offlineHead } from "./offlineHead";
 import { resealSnapshot } from "./resealSnapshot";

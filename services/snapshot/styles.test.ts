@@ -1,4 +1,4 @@
-import { kept, snapshotOf } from "@/test/snapshots";
+import { kept, snapshotOf } from "@/test/helpers/snapshots";
 
 const LINK = '<link rel="stylesheet" href="/css/site.css">';
 const withSheet = (css: string, body = "", others = {}) =>

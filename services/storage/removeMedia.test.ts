@@ -1,11 +1,11 @@
 import { readArticle } from "@/db/copies";
-import { addPhoto } from "@/test/exports";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { createFakeImages } from "@/test/fakes/Images";
 import { fakePost } from "@/test/fakes/posts";
 import { jpeg } from "@/test/fakes/Web";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
-import { createSaver } from "@/test/saving";
+import { addPhoto } from "@/test/helpers/exports";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
+import { createSaver } from "@/test/helpers/saving";
 
 import { removeMedia } from "./removeMedia";
 

@@ -1,7 +1,7 @@
 import { createLibrary } from "@/services/library/library";
 import { createFakeDevice } from "@/test/fakes/Device";
 import { createMemoryCloud, createMemorySyncStore } from "@/test/fakes/SyncStore";
-import { withTestHelpers } from "@/test/library";
+import { withTestHelpers } from "@/test/helpers/library";
 import { createMemoryFiles } from "@/test/sync/memoryFiles";
 
 import { startSync } from "./startSync";

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
 import { articleParagraphs, page } from "@/test/fakes/Fetcher";
-import { shownPage } from "@/test/reader";
+import { createPhone, tap } from "@/test/helpers/app";
+import { shownPage } from "@/test/helpers/reader";
 
 const LINK = "https://news.example.com/tide-pools";
 

@@ -1,7 +1,7 @@
-import { createPhone, tap } from "@/test/app";
 import { articlePage, articleParagraphs } from "@/test/fakes/Fetcher";
 import { jpeg } from "@/test/fakes/Web";
-import { openReader, saveArticle, shownPage } from "@/test/reader";
+import { createPhone, tap } from "@/test/helpers/app";
+import { openReader, saveArticle, shownPage } from "@/test/helpers/reader";
 
 const SITE = "https://news.example.com";
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, switchToFeed, tap, type } from "@/test/app";
 import { fakePost } from "@/test/fakes/posts";
+import { createPhone, switchToFeed, tap, type } from "@/test/helpers/app";
 
 test("a post saved into a video-only feed shows in Home, and not in that feed", async () => {
   const post = fakePost({ text: "Salt the water first" });

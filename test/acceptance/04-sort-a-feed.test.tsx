@@ -1,4 +1,4 @@
-import { createPhone, expectCards, switchToFeed, tap } from "@/test/app";
+import { createPhone, expectCards, switchToFeed, tap } from "@/test/helpers/app";
 
 test("switching a feed from post date to saved date flips its order", async () => {
   const { library, launch } = createPhone();

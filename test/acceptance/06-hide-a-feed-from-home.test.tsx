@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/app";
 import { fakePost } from "@/test/fakes/posts";
+import { createPhone, expectCards, switchToFeed, tap, type } from "@/test/helpers/app";
 
 test("an item saved only to a feed hidden from Home is not listed in Home", async () => {
   const post = fakePost({ text: "Quarterly figures" });

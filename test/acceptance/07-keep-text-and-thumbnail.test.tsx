@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { createPhone, expectCards, tap } from "@/test/app";
 import { fakePost } from "@/test/fakes/posts";
+import { createPhone, expectCards, tap } from "@/test/helpers/app";
 
 test("a video post saved as text and thumbnail stores one small picture and no video", async () => {
   const post = fakePost({ text: "Seals at dawn", media: ["video"] });

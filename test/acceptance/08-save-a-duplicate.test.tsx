@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { feedIdsOf } from "@/db/memberships";
-import { createPhone, expectCards, tap } from "@/test/app";
 import { articlePage } from "@/test/fakes/Fetcher";
+import { createPhone, expectCards, tap } from "@/test/helpers/app";
 
 test("a link saved twice with tracking parameters is one item in two feeds", async () => {
   const { library, launch, share } = createPhone({ "https://example.com/tides": articlePage() });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
-import { numberedLinks, pickedList } from "@/test/imports";
+import { createPhone, tap } from "@/test/helpers/app";
+import { numberedLinks, pickedList } from "@/test/helpers/imports";
 
 test("a file with 3 valid lines and 1 invalid gives 3 pending items and “1 line skipped”", async () => {
   const phone = createPhone();

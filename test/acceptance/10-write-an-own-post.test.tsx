@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, expectCards, switchToFeed, tap } from "@/test/app";
-import { write } from "@/test/composer";
-import { pickedPhoto } from "@/test/ownPosts";
+import { createPhone, expectCards, switchToFeed, tap } from "@/test/helpers/app";
+import { write } from "@/test/helpers/composer";
+import { pickedPhoto } from "@/test/helpers/ownPosts";
 
 async function postWithPhotoInDesign() {
   const phone = createPhone();

@@ -3,8 +3,8 @@ import { join } from "node:path";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createPhone, switchToFeed, tap } from "@/test/app";
-import { folderWith } from "@/test/localFolder";
+import { createPhone, switchToFeed, tap } from "@/test/helpers/app";
+import { folderWith } from "@/test/helpers/localFolder";
 
 const photos = () => screen.queryAllByLabelText(/^Photo: /);
 

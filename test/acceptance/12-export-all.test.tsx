@@ -5,9 +5,9 @@ import { fileURLToPath } from "node:url";
 
 import { screen } from "@testing-library/react-native";
 
-import { createPhone, tap } from "@/test/app";
-import { addPhoto } from "@/test/exports";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { createPhone, tap } from "@/test/helpers/app";
+import { addPhoto } from "@/test/helpers/exports";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 test("the export is a ZIP with JSON that lists every saved item, and its media", async () => {
   const phone = createPhone();

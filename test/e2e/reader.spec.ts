@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { activeMarkup } from "@/test/activeMarkup";
+import { activeMarkup } from "@/test/helpers/activeMarkup";
 
 import { test as base, expect } from "./preview";
 

@@ -6,7 +6,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 import { createMailbox } from "@/lib/mailbox";
 import { createWatched } from "@/lib/watched";
 import type { AppPhase, Device, LocalSources, PreferenceStorage } from "@/services/seams";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { openNodeDatabase } from "./Database";
 import { createNodeFiles } from "./Files";

@@ -5,8 +5,8 @@ import type { Files } from "@/services/seams";
 import { SCRATCH_FOLDER } from "@/services/storage/itemFolders";
 import { openNodeDatabase } from "@/test/fakes/Database";
 import { createNodeFiles } from "@/test/fakes/Files";
-import { createTestLibrary, type TestLibrary } from "@/test/library";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { createTestLibrary, type TestLibrary } from "@/test/helpers/library";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 export const faults = ["a kill", "a full disk"] as const;
 type Fault = (typeof faults)[number];

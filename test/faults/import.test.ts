@@ -1,7 +1,7 @@
 import { listImports } from "@/db/imports";
 import { cancelImport, continueImports } from "@/services/import/runImports";
-import { importInto, numberedLinks, planOf } from "@/test/imports";
-import { createTestLibrary } from "@/test/library";
+import { importInto, numberedLinks, planOf } from "@/test/helpers/imports";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { atEveryStep, faults } from "./atEveryStep";
 

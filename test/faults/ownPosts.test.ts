@@ -6,8 +6,8 @@ import { publishDraft } from "@/services/ownPosts/publish";
 import { page } from "@/test/fakes/Fetcher";
 import { createFakeImages } from "@/test/fakes/Images";
 import { createFakeWeb, jpeg } from "@/test/fakes/Web";
-import type { TestLibrary } from "@/test/library";
-import { attached, opened, pickedVideo, written } from "@/test/ownPosts";
+import type { TestLibrary } from "@/test/helpers/library";
+import { attached, opened, pickedVideo, written } from "@/test/helpers/ownPosts";
 
 import { atEveryStep, faults } from "./atEveryStep";
 

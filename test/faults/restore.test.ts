@@ -1,5 +1,5 @@
-import { addPhoto, exportFiles, restoreFiles } from "@/test/exports";
-import { createTestLibrary } from "@/test/library";
+import { addPhoto, exportFiles, restoreFiles } from "@/test/helpers/exports";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import { atEveryStep, faults } from "./atEveryStep";
 

@@ -2,7 +2,7 @@ import { deleteItem, purgeItems } from "@/services/library/items";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { fakePost } from "@/test/fakes/posts";
 import { jpeg, redirect } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 import { atEveryStep, faults } from "./atEveryStep";
 

@@ -3,7 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { writeSettings } from "@/db/settings";
 import { syncOnce } from "@/services/sync/syncOnce";
 import { createMemoryCloud, createMemorySyncStore, type MemoryCloud } from "@/test/fakes/SyncStore";
-import { createTestLibrary, type TestItem } from "@/test/library";
+import { createTestLibrary, type TestItem } from "@/test/helpers/library";
 
 /** Devices that share a cloud in memory. Time moves a second at each look, so no two edits tie. */
 export function createHousehold({ syncMedia = false } = {}) {

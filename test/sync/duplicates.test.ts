@@ -3,7 +3,7 @@ import { nextDueJob } from "@/db/jobs";
 import { feedIdsOf } from "@/db/memberships";
 import { cancelImport } from "@/services/import/runImports";
 import { deleteItem, moveToFeeds, purgeItems } from "@/services/library/items";
-import { importInto } from "@/test/imports";
+import { importInto } from "@/test/helpers/imports";
 
 import { createHousehold } from "./devices";
 import { finishFetch, saveLink } from "./edits";

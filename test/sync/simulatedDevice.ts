@@ -7,7 +7,7 @@ import { writeSettings } from "@/db/settings";
 import { createFolderStore } from "@/services/sync/folder/openFolderStore";
 import { type Depth, syncOnce } from "@/services/sync/syncOnce";
 import { type NodeDatabase, openNodeDatabase } from "@/test/fakes/Database";
-import { createTestLibrary } from "@/test/library";
+import { createTestLibrary } from "@/test/helpers/library";
 
 import type { LaggingCloud } from "./laggingCloud";
 import { createMemoryFiles } from "./memoryFiles";

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { openFolderStore } from "@/services/sync/folder/openFolderStore";
-import { createPhone, type Phone, tap } from "@/test/app";
 import { articlePage, articleParagraphs } from "@/test/fakes/Fetcher";
 import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
 import { jpeg } from "@/test/fakes/Web";
-import { openReader, saveArticle, shownPage } from "@/test/reader";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { createPhone, type Phone, tap } from "@/test/helpers/app";
+import { openReader, saveArticle, shownPage } from "@/test/helpers/reader";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 const SITE = "https://news.example.com";
 

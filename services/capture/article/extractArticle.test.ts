@@ -1,7 +1,7 @@
 import render from "dom-serializer";
 
 import { parsePage } from "@/services/html/parsePage";
-import { cleanHtmlOf, extract, paragraph, prose, storyWith } from "@/test/articles";
+import { cleanHtmlOf, extract, paragraph, prose, storyWith } from "@/test/helpers/articles";
 
 import { extractArticle } from "./extractArticle";
 

@@ -1,4 +1,4 @@
-import { cleanHtmlOf, paragraph, prose, storyWith } from "@/test/articles";
+import { cleanHtmlOf, paragraph, prose, storyWith } from "@/test/helpers/articles";
 
 describe("furniture", () => {
   test.each([

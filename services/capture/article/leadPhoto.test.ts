@@ -1,4 +1,4 @@
-import { cleanHtmlOf, pictureUrlsOf, prose, storyWith } from "@/test/articles";
+import { cleanHtmlOf, pictureUrlsOf, prose, storyWith } from "@/test/helpers/articles";
 
 const sharing = (path: string) => `<meta property="og:image" content="${path}">`;
 

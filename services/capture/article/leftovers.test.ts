@@ -1,4 +1,4 @@
-import { cleanHtmlOf, prose, storyWith } from "@/test/articles";
+import { cleanHtmlOf, prose, storyWith } from "@/test/helpers/articles";
 
 const headline = "Where the crabs go in winter";
 

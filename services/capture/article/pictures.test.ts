@@ -1,4 +1,4 @@
-import { cleanHtmlOf, extract, pictureUrlsOf, storyWith } from "@/test/articles";
+import { cleanHtmlOf, extract, pictureUrlsOf, storyWith } from "@/test/helpers/articles";
 
 const photo = "https://example.com/a.jpg";
 

@@ -1,4 +1,4 @@
-import { cleanHtmlOf, prose } from "@/test/articles";
+import { cleanHtmlOf, prose } from "@/test/helpers/articles";
 
 const standfirst = "Why the smallest ponds hold the hardiest life";
 const under = (markup: string) =>

@@ -1,4 +1,4 @@
-import { cleanHtmlOf, storyWith } from "@/test/articles";
+import { cleanHtmlOf, storyWith } from "@/test/helpers/articles";
 
 const clean = (markup: string, head?: string) => cleanHtmlOf(storyWith(markup), head);
 

@@ -1,4 +1,11 @@
-import { cleanHtmlOf, extract, paragraph, pictureUrlsOf, prose, storyWith } from "@/test/articles";
+import {
+  cleanHtmlOf,
+  extract,
+  paragraph,
+  pictureUrlsOf,
+  prose,
+  storyWith,
+} from "@/test/helpers/articles";
 
 const kept = paragraph("Kept");
 const headline = "<h1>Tide pools</h1>";

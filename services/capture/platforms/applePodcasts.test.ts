@@ -1,5 +1,5 @@
 import { html, json } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { applePodcasts } from "./applePodcasts";
 

@@ -1,7 +1,7 @@
 import { reasons } from "@/services/capture/reading";
 import { page } from "@/test/fakes/Fetcher";
 import { json } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { niconico } from "./niconico";
 

@@ -1,6 +1,6 @@
 import { items } from "@/db/schema";
 import { html, json, redirect } from "@/test/fakes/Web";
-import { createSaver } from "@/test/saving";
+import { createSaver } from "@/test/helpers/saving";
 
 const SHORT_LINK = "https://go.example/1";
 

@@ -1,6 +1,6 @@
 import { reasons } from "@/services/capture/reading";
 import { html } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { snapchat } from "./snapchat";
 

@@ -1,6 +1,6 @@
 import { page } from "@/test/fakes/Fetcher";
 import { html, json } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { spotify } from "./spotify";
 

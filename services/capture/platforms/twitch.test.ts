@@ -1,6 +1,6 @@
 import { reasons } from "@/services/capture/reading";
 import { page } from "@/test/fakes/Fetcher";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { twitch } from "./twitch";
 

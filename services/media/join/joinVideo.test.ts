@@ -8,7 +8,7 @@ import type { RemoteMedia } from "@/services/capture/capture";
 import { createHttp } from "@/services/http/createHttp";
 import { createNodeFiles } from "@/test/fakes/Files";
 import { createFakeWeb, html, redirect, type Route, unreachable } from "@/test/fakes/Web";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { joinVideo } from "./joinVideo";
 

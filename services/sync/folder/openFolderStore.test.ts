@@ -3,8 +3,8 @@ import { join } from "node:path";
 
 import { readItemRecord } from "@/services/records/readRecords";
 import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
-import { createTestLibrary } from "@/test/library";
-import { temporaryFolder } from "@/test/temporaryFolder";
+import { createTestLibrary } from "@/test/helpers/library";
+import { temporaryFolder } from "@/test/helpers/temporaryFolder";
 
 import { createFolderStore, openFolderStore } from "./openFolderStore";
 

@@ -1,7 +1,7 @@
 import { reasons } from "@/services/capture/reading";
 import { createFakeFetcher, page } from "@/test/fakes/Fetcher";
 import { html, redirect } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { facebook } from "./index";
 

@@ -1,6 +1,6 @@
 import { page } from "@/test/fakes/Fetcher";
 import { html } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf, inAttribute } from "@/test/platforms";
+import { crashesOnDamage, handlerOf, inAttribute } from "@/test/helpers/platforms";
 
 import { linkedin } from "./index";
 

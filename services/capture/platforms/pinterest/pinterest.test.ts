@@ -1,6 +1,6 @@
 import { reasons } from "@/services/capture/reading";
 import { json, redirect } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { pinterest } from "./index";
 

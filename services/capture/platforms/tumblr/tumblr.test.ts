@@ -1,6 +1,6 @@
 import { reasons } from "@/services/capture/reading";
 import { html, redirect } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf, inAttribute } from "@/test/platforms";
+import { crashesOnDamage, handlerOf, inAttribute } from "@/test/helpers/platforms";
 
 import { tumblr } from "./index";
 

@@ -1,6 +1,6 @@
 import { reasons } from "@/services/capture/reading";
 import { html, json, type Route } from "@/test/fakes/Web";
-import { crashesOnDamage, handlerOf } from "@/test/platforms";
+import { crashesOnDamage, handlerOf } from "@/test/helpers/platforms";
 
 import { weibo } from "./index";
 

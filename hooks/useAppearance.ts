@@ -1,8 +1,0 @@
-import { type Appearance, AppearanceContext } from "@/context/AppearanceContext";
-
-import { useProvided } from "./useProvided";
-
-/** For props that take a colour. Everything else uses the role's class. */
-export function useAppearance(): Appearance {
-  return useProvided(AppearanceContext);
-}

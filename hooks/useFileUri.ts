@@ -1,6 +1,0 @@
-import { useServices } from "./useServices";
-
-/** Turns a stored path into the address that a view loads. */
-export function useFileUri(): (path: string) => string {
-  return useServices().device.files.uri;
-}

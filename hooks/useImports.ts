@@ -1,7 +1,0 @@
-import { type ImportProgress, listImports } from "@/db/imports";
-
-import { useLibraryRead } from "./useLibraryRead";
-
-export function useImports(): ImportProgress[] {
-  return useLibraryRead(["list", "imports"], listImports);
-}

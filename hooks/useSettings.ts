@@ -1,7 +1,0 @@
-import { readSettings, type Settings } from "@/db/settings";
-
-import { useLibraryRead } from "./useLibraryRead";
-
-export function useSettings(): Settings {
-  return useLibraryRead(["list", "settings"], readSettings);
-}

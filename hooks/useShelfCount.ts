@@ -1,9 +1,0 @@
-import { countOnShelf, type Shelf } from "@/db/shelves";
-
-import { useLibraryRead } from "./useLibraryRead";
-
-export function useShelfCount(shelf: Shelf): number {
-  return useLibraryRead(["tally", "shelf count", shelf], (db, access) =>
-    countOnShelf(db, access, shelf),
-  );
-}
