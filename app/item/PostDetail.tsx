@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { RouteProps } from "@/app/navigation/routes";
+import { Recordings } from "@/components/episode/Recordings";
 import { AuthorLine } from "@/components/item/AuthorLine";
 import { CountChips } from "@/components/item/CountChips";
 import { DetailScreen } from "@/components/item/DetailScreen";
@@ -10,12 +11,12 @@ import { Folded } from "@/components/item/Folded";
 import { Gallery } from "@/components/item/Gallery";
 import { kindLooks } from "@/components/item/itemLook";
 import { LinkBox } from "@/components/item/LinkBox";
-import { slidesOf } from "@/components/item/MediaTile";
 import { MissingItem } from "@/components/item/MissingItem";
 import { PdfButton } from "@/components/item/PdfButton";
 import { QuoteBox } from "@/components/item/QuoteBox";
 import { RichText } from "@/components/item/RichText";
 import { SavedText } from "@/components/item/SavedText";
+import { slidesOf } from "@/components/item/slides";
 import { StatusBanner } from "@/components/item/StatusBanner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
@@ -77,6 +78,7 @@ export function PostDetail({ route }: RouteProps<"Post">): ReactNode {
           {item.kind === "video" && <Gallery itemId={item.id} slides={slidesOf(item)} />}
           <RichText selectable item={item} variant="lead" />
           {item.kind !== "video" && <Gallery itemId={item.id} slides={slidesOf(item)} />}
+          <Recordings media={item.media} />
           {item.links?.map((link) => (
             <LinkBox key={link.url} link={link} />
           ))}

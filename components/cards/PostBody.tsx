@@ -3,10 +3,11 @@ import { type ReactNode, useState } from "react";
 import { CountChips } from "@/components/item/CountChips";
 import { LinkBox } from "@/components/item/LinkBox";
 import { MediaStrip } from "@/components/item/MediaStrip";
-import { slidesOf } from "@/components/item/MediaTile";
 import { QuoteBox } from "@/components/item/QuoteBox";
 import { RichText } from "@/components/item/RichText";
 import { SavedText } from "@/components/item/SavedText";
+import { slidesOf } from "@/components/item/slides";
+import { Badge } from "@/components/ui/Badge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
@@ -41,11 +42,13 @@ function CutText({ item }: Pick<CardBodyProps, "item">) {
 }
 
 export function PostBody({ item, feedId }: CardBodyProps): ReactNode {
+  const hasAudio = item.media.some(({ type, localPath }) => type === "audio" && localPath !== null);
   return (
     <>
       <SavedText text={item.title} variant="headline" numberOfLines={4} />
       <CutText item={item} />
-      <MediaStrip itemId={item.id} feedId={feedId} media={slidesOf(item)} height={232} />
+      <MediaStrip itemId={item.id} feedId={feedId} media={slidesOf(item)} />
+      {hasAudio && <Badge tone="accent" icon="headset-outline" label="Audio" />}
       {item.links?.slice(0, MOST_LINKS).map((link) => (
         <LinkBox key={link.url} link={link} />
       ))}

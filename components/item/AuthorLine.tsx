@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import type { ShownItem } from "@/db/shownItems";
 
+import { ItemAvatar } from "./ItemAvatar";
 import { sourceDetails, sourceName } from "./itemLook";
 
 export function AuthorLine({ item }: { item: ShownItem }): ReactNode {
   const [detail] = sourceDetails(item);
   return (
     <View className="flex-row items-center gap-4">
-      <Avatar name={sourceName(item)} path={item.authorAvatarPath} size={56} />
+      <ItemAvatar item={item} size={56} />
       <View className="flex-1 items-start">
         <Text variant="headline" numberOfLines={3} className="max-w-full">
           {sourceName(item)}

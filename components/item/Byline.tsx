@@ -3,23 +3,27 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/hooks/app/useServices";
+import { useIsCramped } from "@/hooks/ui/useIsCramped";
 import { formatAge } from "@/lib/format";
 
-/** "@handle · Platform · 3h" on one line. The details give way first, so the age always shows. */
+const DOT = "\u00a0· ";
+
+/** "@handle · Platform · 3h". Only the first detail is ever cut short. */
 export function Byline({ details, time }: { details: string[]; time: number | null }): ReactNode {
   const { now } = useServices().device;
-  const dot = details.length > 0 ? "\u00a0· " : "";
+  const [first, ...rest] = time === null ? details : [...details, formatAge(time, now())];
+  const isStacked = useIsCramped();
+  if (first === undefined) return null;
+
   return (
-    <View className="flex-row">
-      <Text variant="hint" tone="muted" numberOfLines={1} className="shrink">
-        {details.join(" · ")}
+    <View className={isStacked ? "items-start" : "flex-row"}>
+      <Text variant="hint" tone="muted" numberOfLines={1} className="max-w-full shrink">
+        {first}
       </Text>
-      {time !== null && (
-        <Text
-          variant="hint"
-          tone="muted"
-          className="shrink-0"
-        >{`${dot}${formatAge(time, now())}`}</Text>
+      {rest.length > 0 && (
+        <Text variant="hint" tone="muted" className="max-w-full shrink-0">
+          {`${isStacked ? "" : DOT}${rest.join(DOT)}`}
+        </Text>
       )}
     </View>
   );

@@ -1,34 +1,31 @@
 import { type ReactNode, useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { CarouselRef } from "react-native-reanimated-carousel";
 
 import { useCurrentFeed } from "@/hooks/feeds/useCurrentFeed";
 
-import { MediaTile, type Slide } from "./MediaTile";
+import { MediaTile } from "./MediaTile";
 import { Pager } from "./Pager";
 import { SlideButtons } from "./SlideButtons";
 import { SlideFrame } from "./SlideFrame";
-
-/** The first slide's shape, but never a sliver or a tower. */
-function aspectOf({ width, height, type }: Slide): number {
-  const usual = type === "video" ? 1.4 : 1;
-  return Math.min(1.4, Math.max(0.8, width && height ? width / height : usual));
-}
+import { aspectOf, type Slide } from "./slides";
 
 /** An item's photos and videos on its own screen, swiped one at a time. */
 export function Gallery({ itemId, slides }: { itemId: string; slides: Slide[] }): ReactNode {
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
   const feedId = useCurrentFeed().id;
+  const highest = useWindowDimensions().height * 0.7;
   const [first] = slides;
   if (!first) return null;
 
+  const aspectRatio = aspectOf(first, 0.8, 1.4);
   return (
-    <View>
+    <View className="w-full self-center" style={{ maxWidth: highest * aspectRatio }}>
       <SlideFrame
         // Without a greatest width, a phone widens the frame to keep its shape at the least height.
         className={`w-full max-w-full overflow-hidden rounded-group bg-inset ${first.embedHtml ? "min-h-[244px]" : ""}`}
-        style={{ aspectRatio: aspectOf(first) }}
+        style={{ aspectRatio }}
       >
         {slides.length === 1 ? (
           <MediaTile itemId={itemId} feedId={feedId} slide={first} />

@@ -1,47 +1,47 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type ViewStyle } from "react-native";
 
-import { useIsWide } from "@/hooks/ui/useIsWide";
+import { type MediaOwner, MediaTile } from "./MediaTile";
+import { SlideRow } from "./SlideRow";
+import { aspectOf, isViewable, type Slide } from "./slides";
 
-import { isViewable, type MediaOwner, MediaTile, type Slide } from "./MediaTile";
-import { SlideFrame } from "./SlideFrame";
+const WIDEST_LIST = 680;
+const HIGHEST_SLIDE = 400;
 
-const GAP = 8;
-/** A card's margins and avatar, and a glimpse of the next slide. */
-const BESIDE_A_SLIDE = 150;
+/** `alone` and `inRow` are about how much of the list's width a slide takes. */
+const looks = {
+  card: { corners: "rounded-3xl", tallest: 1, alone: 0.75, inRow: 0.57 },
+  quote: { corners: "rounded-xl", tallest: 1.5, alone: 0.7, inRow: 0.4 },
+};
 
 interface Props extends MediaOwner {
   media: Slide[];
-  height: number;
+  look?: keyof typeof looks;
 }
 
-/** One slide spans the column. Several are squares that snap sideways. */
-export function MediaStrip({ media, height: phoneHeight, ...owner }: Props): ReactNode {
-  const height = useIsWide() ? phoneHeight * 1.5 : phoneHeight;
-  const side = Math.min(height, useWindowDimensions().width - BESIDE_A_SLIDE);
+/** One slide keeps its shape and spans the column. Several are squares in a row. */
+export function MediaStrip({ media, look = "card", ...owner }: Props): ReactNode {
+  const { corners, tallest, alone, inRow } = looks[look];
+  const window = useWindowDimensions();
+  const listWidth = Math.min(window.width, WIDEST_LIST);
+  const highest = Math.min(window.height * 0.6, HIGHEST_SLIDE);
   const slides = media.filter(isViewable);
-  const tiles = slides.map((slide, index) => (
-    <View
-      key={index}
-      className={`overflow-hidden ${height < 200 ? "rounded-xl" : "rounded-3xl"}`}
-      // An official player makes its tile higher.
-      style={slides.length > 1 ? { minHeight: side, width: side } : { minHeight: height }}
-    >
-      <MediaTile slide={slide} {...owner} />
-    </View>
-  ));
-  if (slides.length <= 1) return tiles;
-  return (
-    <SlideFrame>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={side + GAP}
-        decelerationRate="fast"
-        contentContainerStyle={{ gap: GAP }}
-      >
-        {tiles}
-      </ScrollView>
-    </SlideFrame>
-  );
+  const [first] = slides;
+  if (!first) return null;
+
+  // Heights are least heights, because an official player makes its tile higher.
+  const tiles = (size: ViewStyle) =>
+    slides.map((slide, index) => (
+      <View key={index} className={`overflow-hidden ${corners}`} style={size}>
+        <MediaTile slide={slide} {...owner} />
+      </View>
+    ));
+
+  if (slides.length === 1) {
+    const aspect = aspectOf(first, tallest, 1.8);
+    const minHeight = Math.min((listWidth * alone) / aspect, highest);
+    return tiles({ minHeight, maxWidth: highest * aspect });
+  }
+  const side = Math.round(Math.min(listWidth * inRow, highest * 0.8));
+  return <SlideRow side={side}>{tiles({ minHeight: side, width: side })}</SlideRow>;
 }

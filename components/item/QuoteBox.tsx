@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Recordings } from "@/components/episode/Recordings";
 import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import type { QuotedItem } from "@/lib/item";
@@ -43,7 +44,8 @@ export function QuoteBox({ itemId, quote, isWhole }: Props): ReactNode {
           hasLiveLinks={isWhole}
           numberOfLines={isWhole ? undefined : 3}
         />
-        <MediaStrip itemId={itemId} media={quote.media} height={isWhole ? 160 : 128} />
+        <MediaStrip itemId={itemId} media={quote.media} look="quote" />
+        {isWhole && <Recordings media={quote.media} />}
       </Folded>
     </View>
   );

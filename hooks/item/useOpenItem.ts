@@ -12,8 +12,8 @@ export function useOpenItem(): (item: ShownItem) => void {
   const attempt = useAttempt();
 
   return ({ id: itemId, kind, status, wordCount, readAt }) => {
-    if (wordCount !== null) return navigation.navigate("Reader", { itemId });
     if (kind === "episode") return navigation.navigate("Episode", { itemId });
+    if (wordCount !== null) return navigation.navigate("Reader", { itemId });
 
     navigation.navigate(kind === "profile" ? "Profile" : "Post", { itemId });
     const hasContent = status === "saved" || status === "partial";
