@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { toEmbedHtml } from "@/lib/embed";
 import { tap } from "@/test/helpers/app";
+import { pageSays } from "@/test/helpers/reader";
 import {
   launchWith,
   officialPlayers,
@@ -44,23 +45,33 @@ test("going to the background keeps the exact place", async () => {
   expect(phone.library.item("tides").progress).toBe(0.25);
 });
 
-test("at its end an episode stops, counts as played, and is wound back", async () => {
-  const phone = await playEpisode();
+test("an episode stops at its end", async () => {
+  await playEpisode();
 
   await playUntil(100);
 
   expect(playingFiles()).toEqual([]);
+});
+
+test("a finished episode is stored as played, and wound back", async () => {
+  const phone = await playEpisode();
+
+  await playUntil(100);
+
   expect(phone.library.item("tides")).toMatchObject({ readAt: expect.any(Number), progress: 0 });
 });
 
-test("skipping goes 30 seconds on and 15 back, but not past the start", async () => {
+test.each([
+  ["Forward 30 seconds", 20, 50],
+  ["Back 15 seconds", 20, 5],
+  ["Back 15 seconds", 10, 0],
+])('"%s" goes from second %i to %i', async (button, from, to) => {
   await playEpisode();
+  await playUntil(from);
 
-  await tap("Back 15 seconds");
-  await tap("Forward 30 seconds");
-  await tap("Back 15 seconds");
+  await tap(button);
 
-  expect(playingPlayer().currentTime).toBe(15);
+  expect(playingPlayer().currentTime).toBe(to);
 });
 
 test("a screen reader can seek", async () => {
@@ -86,4 +97,37 @@ test("Spotify's player loads only after a tap", async () => {
   await tap("Play online");
 
   expect(screen.getByLabelText("Spotify player")).toBeOnTheScreen();
+});
+
+describe("an episode that comes with an article", () => {
+  async function openEpisode() {
+    const phone = await launchWith({
+      id: "tides",
+      kind: "episode",
+      title: "Tides",
+      article: {},
+      progress: 0.25,
+      media: [{ type: "audio", localPath: "items/tides/tides.mp3" }],
+    });
+    await tap("Open Tides");
+    return phone;
+  }
+
+  test("plays its recording", async () => {
+    await openEpisode();
+
+    await tap("Play");
+
+    expect(playingFiles()).toEqual(["tides.mp3"]);
+  });
+
+  test("keeps its listening place when the article is read to the end", async () => {
+    const phone = await openEpisode();
+    await tap("Read the whole post");
+
+    await pageSays({ progress: 1, isAtEnd: true });
+    await tap("Back");
+
+    expect(phone.library.item("tides")).toMatchObject({ progress: 0.25, readAt: null });
+  });
 });

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { RouteProps } from "@/app/navigation/routes";
+import { EpisodePlayer } from "@/components/episode/EpisodePlayer";
 import { DetailScreen } from "@/components/item/DetailScreen";
 import { sourceName } from "@/components/item/itemLook";
 import { MissingItem } from "@/components/item/MissingItem";
@@ -12,7 +14,6 @@ import { Icon } from "@/components/ui/Icon";
 import { Picture } from "@/components/ui/Picture";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { EpisodePlayer } from "@/components/video/EpisodePlayer";
 import type { ShownItem } from "@/db/shownItems";
 import { useOpenLink } from "@/hooks/app/useOpenLink";
 import { useItem } from "@/hooks/item/useItem";
@@ -51,6 +52,7 @@ function Heading({ item }: { item: ShownItem }) {
 
 export function EpisodeDetail({ route }: RouteProps<"Episode">): ReactNode {
   const item = useItem(route.params.itemId);
+  const navigation = useNavigation();
   const openLink = useOpenLink();
   if (!item) return <MissingItem />;
 
@@ -68,6 +70,14 @@ export function EpisodeDetail({ route }: RouteProps<"Episode">): ReactNode {
             <SavedText selectable hasLiveLinks text={text} tone="body" className="px-2" />
           </Section>
         ) : null}
+        {item.wordCount !== null && (
+          <Button
+            look="tinted"
+            icon="book-outline"
+            label="Read the whole post"
+            onPress={() => navigation.navigate("Reader", { itemId: item.id })}
+          />
+        )}
         {sourceUrl !== null && (
           <Button
             look="secondary"

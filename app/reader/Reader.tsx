@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { RouteProps } from "@/app/navigation/routes";
 import { MissingItem } from "@/components/item/MissingItem";
 import { ArticlePage } from "@/components/reader/ArticlePage";
+import { ArticleVideos } from "@/components/reader/ArticleVideos";
 import { OriginalPage } from "@/components/reader/OriginalPage";
 import { ProgressLine } from "@/components/reader/ProgressLine";
 import { ReaderBar, type ReaderTab } from "@/components/reader/ReaderBar";
@@ -42,6 +43,7 @@ function OpenArticle({ item }: { item: ShownItem }) {
         {/* The article stays loaded under the other tab, so that it keeps its place. */}
         <View className="flex-1" aria-hidden={!isReading}>
           <ArticlePage item={item} place={place} />
+          <ArticleVideos item={item} />
         </View>
         {!isReading && (
           <View className="absolute inset-0">

@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Text } from "@/components/ui/Text";
 import { WebFrame } from "@/components/ui/WebFrame";
 import type { ShownItem } from "@/db/shownItems";
 import { useOpenLink } from "@/hooks/app/useOpenLink";
 import { useSnapshotPath } from "@/hooks/reader/useSnapshotPath";
 import { formatDate } from "@/lib/format";
 
+import { BottomBar } from "./BottomBar";
+
 /** The "Original page" tab: the snapshot, with a way to the page as it is today. */
 export function OriginalPage({ item }: { item: ShownItem }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
   const openLink = useOpenLink();
   const path = useSnapshotPath(item.id);
   const [brokenPath, setBrokenPath] = useState<string | null>(null);
@@ -31,7 +30,7 @@ export function OriginalPage({ item }: { item: ShownItem }): ReactNode {
 
   if (!path || path === brokenPath) {
     const message = hasFilesElsewhere
-      ? "It is on another device. Turn on Sync media there, or choose Re-fetch from the menu."
+      ? "It is on another device. Turn on Sync media on both, or choose Re-fetch from the menu."
       : "The article is in the Reader tab. To try for the whole page, choose Re-fetch from the menu.";
     return (
       <ScrollView className="bg-page" contentContainerClassName="py-12">
@@ -54,15 +53,7 @@ export function OriginalPage({ item }: { item: ShownItem }): ReactNode {
           onError={() => setBrokenPath(path)}
         />
       </View>
-      <View
-        className="flex-row items-center gap-3 border-t border-line bg-page px-5 pt-2"
-        style={{ paddingBottom: Math.max(bottom, 8) }}
-      >
-        <Text variant="hint" tone="muted" className="flex-1">
-          Saved {formatDate(savedAt)}
-        </Text>
-        {openOriginal}
-      </View>
+      <BottomBar note={`Saved ${formatDate(savedAt)}`}>{openOriginal}</BottomBar>
     </>
   );
 }

@@ -8,10 +8,10 @@ import type { Turn } from "./useTurn";
 interface Options {
   /** It starts when it gets the turn, and pauses when it loses it. */
   turn: Turn;
-  startSec: (durationSec: number) => number;
+  loops?: boolean;
+  startSec?: (durationSec: number) => number;
   /** Hears each position that is played or sought to. */
-  onMove: (seconds: number, durationSec: number) => void;
-  /** Without it, the file loops. */
+  onMove?: (seconds: number, durationSec: number) => void;
   onEnd?: () => void;
 }
 
@@ -27,9 +27,12 @@ export interface FilePlayer {
 }
 
 /** Plays one file on the device. Key the component by `uri`. */
-export function useFilePlayer(uri: string, { turn, startSec, onMove, onEnd }: Options): FilePlayer {
+export function useFilePlayer(
+  uri: string,
+  { turn, loops = false, startSec, onMove, onEnd }: Options,
+): FilePlayer {
   const player = useVideoPlayer(uri, (created) => {
-    created.loop = !onEnd;
+    created.loop = loops;
   });
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: false });
   const [state, setState] = useState<"loading" | "ready" | "failed">("loading");
@@ -38,7 +41,7 @@ export function useFilePlayer(uri: string, { turn, startSec, onMove, onEnd }: Op
 
   const onLoaded = useEffectEvent((canPlay: boolean) => {
     if (!canPlay) return setState("failed");
-    const start = startSec(player.duration);
+    const start = startSec?.(player.duration) ?? 0;
     if (start > 0) seek(player, start);
     setPositionSec(start);
     setDurationSec(player.duration);
@@ -62,7 +65,7 @@ export function useFilePlayer(uri: string, { turn, startSec, onMove, onEnd }: Op
 
   function moveTo(seconds: number) {
     setPositionSec(seconds);
-    if (durationSec > 0) onMove(seconds, durationSec);
+    if (durationSec > 0) onMove?.(seconds, durationSec);
   }
 
   function seekTo(wanted: number) {
@@ -84,10 +87,10 @@ export function useFilePlayer(uri: string, { turn, startSec, onMove, onEnd }: Op
     if (isPlaying) moveTo(currentTime);
   });
   useEventListener(player, "playToEnd", () => {
-    if (!onEnd || state !== "ready") return;
+    if (loops || state !== "ready") return;
     turn.giveUp();
     seekTo(0);
-    onEnd();
+    onEnd?.();
   });
 
   const hasFailed = state === "failed";

@@ -12,6 +12,7 @@ export function useVideoFile(uri: string, turn: Turn): FilePlayer {
   const playback = usePlayback();
   const video = useFilePlayer(uri, {
     turn,
+    loops: true,
     startSec: () => playback.placeIn(uri),
     onMove: (seconds) => playback.notePlace(uri, seconds),
   });

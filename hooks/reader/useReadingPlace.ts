@@ -17,10 +17,12 @@ export interface ReadingPlace {
 }
 
 /** Follows the reader down an article. The place is stored at each pause, and on leaving. */
-export function useReadingPlace({ id, progress: stored, readAt }: ShownItem): ReadingPlace {
+export function useReadingPlace({ id, kind, progress: stored, readAt }: ShownItem): ReadingPlace {
   const { library, device } = useServices();
   const attempt = useAttempt();
-  const [progress, setProgress] = useState(stored);
+  // An episode's stored place, and its mark as played, belong to its recording.
+  const isEpisode = kind === "episode";
+  const [progress, setProgress] = useState(isEpisode ? 0 : stored);
   // Only the first time counts, so that marking it unread at the end is not undone by a scroll.
   const hasReachedEnd = useRef(false);
 
@@ -35,10 +37,10 @@ export function useReadingPlace({ id, progress: stored, readAt }: ShownItem): Re
     progress,
     moveTo(latest) {
       setProgress(latest);
-      void save(latest);
+      if (!isEpisode) void save(latest);
     },
     reachEnd() {
-      if (!hasReachedEnd.current && readAt === null) {
+      if (!isEpisode && !hasReachedEnd.current && readAt === null) {
         void attempt(NOT_SAVED, () => markRead(library, id, true));
       }
       hasReachedEnd.current = true;

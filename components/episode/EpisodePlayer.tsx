@@ -2,21 +2,22 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { CannotPlay } from "@/components/video/CannotPlay";
+import { clipAt, type OnlineClip } from "@/components/video/clip";
+import { OfficialPlayer } from "@/components/video/OfficialPlayer";
 import type { ShownItem } from "@/db/shownItems";
 import { useFileUri } from "@/hooks/data/useFileUri";
 import { useTurn } from "@/hooks/playback/useTurn";
 
 import { AudioPlayer } from "./AudioPlayer";
-import { CannotPlay } from "./CannotPlay";
-import { clipAt, type OnlineClip } from "./clip";
-import { OfficialPlayer } from "./OfficialPlayer";
 
 function OnlineEpisode({ clip }: { clip: OnlineClip }) {
   const turn = useTurn();
   if (!turn.isHeld) return <Button icon="play" label="Play online" onPress={turn.take} />;
   return (
     <View className="h-44 overflow-hidden rounded-xl">
-      <OfficialPlayer clip={clip} />
+      {/* The screen has its own "Open original". */}
+      <OfficialPlayer clip={{ ...clip, originalUrl: null }} />
     </View>
   );
 }

@@ -1,17 +1,17 @@
-import { VideoView } from "expo-video";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { CannotPlay } from "@/components/video/CannotPlay";
+import { SeekBar } from "@/components/video/SeekBar";
 import type { ShownItem } from "@/db/shownItems";
 import { useItemActions } from "@/hooks/item/useItemActions";
 import { useEpisodePlayer } from "@/hooks/playback/useEpisodePlayer";
 import type { FilePlayer } from "@/hooks/playback/useFilePlayer";
 
-import { CannotPlay } from "./CannotPlay";
-import { SeekBar } from "./SeekBar";
+import { StayAwake } from "./StayAwake";
 
 function SkipButton({ audio, seconds }: { audio: FilePlayer; seconds: number }) {
   const isBack = seconds < 0;
@@ -35,14 +35,7 @@ export function AudioPlayer({ item, uri }: { item: ShownItem; uri: string }): Re
   if (audio.hasFailed) return <CannotPlay reason="unreadable" originalUrl={null} />;
   return (
     <View className="gap-1">
-      {/* Android lets the screen sleep, which would stop the episode, unless a player has a view. */}
-      <VideoView
-        aria-hidden
-        player={audio.player}
-        nativeControls={false}
-        surfaceType="textureView"
-        style={{ position: "absolute", width: 1, height: 1, opacity: 0 }}
-      />
+      <StayAwake player={audio.player} />
       <View className="flex-row">
         <SeekBar file={audio} />
       </View>
