@@ -1,23 +1,14 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselProps,
-  type CarouselRef,
-} from "react-native-reanimated-carousel";
+import { Carousel, type CarouselProps, type CarouselRef } from "react-native-reanimated-carousel";
+
+import { type Orientation, usePageSwipe } from "@/hooks/playback/usePageSwipe";
 
 export interface PageSize {
   width: number;
   height: number;
 }
-
-/** Only one finger moving along the pager turns it. Scrolling, seeking and pinching pass through. */
-const swipes = {
-  horizontal: (pan: CarouselPanGesture) => pan.maxPointers(1).activeOffsetX([-10, 10]),
-  vertical: (pan: CarouselPanGesture) => pan.maxPointers(1).activeOffsetY([-10, 10]),
-};
 
 const animation = { type: "timing", duration: 280, easing: Easing.out(Easing.cubic) } as const;
 
@@ -26,7 +17,7 @@ interface Props<Entry> extends Pick<
   "data" | "keyExtractor" | "scrollEnabled"
 > {
   ref: Ref<CarouselRef>;
-  orientation: keyof typeof swipes;
+  orientation: Orientation;
   index: number;
   onTurn: (index: number) => void;
   renderPage: (entry: Entry, index: number, size: PageSize) => ReactNode;
@@ -37,6 +28,10 @@ export function Pager<Entry>({ index, onTurn, renderPage, ...carousel }: Props<E
   const windowSize = useWindowDimensions();
   const [measured, setMeasured] = useState<PageSize>();
   const { width, height } = measured ?? windowSize;
+  const swipe = usePageSwipe(
+    carousel.orientation,
+    carousel.orientation === "vertical" ? height : width,
+  );
 
   return (
     <View
@@ -46,12 +41,12 @@ export function Pager<Entry>({ index, onTurn, renderPage, ...carousel }: Props<E
     >
       <Carousel
         {...carousel}
+        {...swipe}
         defaultIndex={index}
         renderWindowSize={2}
         animation={animation}
         // Left to measure for itself, it keeps a page's first breadth after a rotation.
         style={{ width, height }}
-        onConfigurePanGesture={swipes[carousel.orientation]}
         onSnapToItem={onTurn}
         renderItem={(page) => (
           <View className="flex-1 overflow-hidden">

@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* A browser would drag the picture out of the page, where a phone swipes. */
+      img {
+        -webkit-user-drag: none;
+      }
       #root:empty::before {
         content: "Starting Tuckaway. The first build takes a minute.";
         margin: auto;

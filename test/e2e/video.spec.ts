@@ -2,11 +2,9 @@ import { readFileSync } from "node:fs";
 
 import type { Page } from "@playwright/test";
 
-import { expect, test } from "./preview";
+import { button, expect, test } from "./preview";
 
 const video = readFileSync("test/fixtures/video/picture.mp4");
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 /** The addresses of the videos whose picture is moving. */
 const playing = (page: Page) =>
@@ -49,4 +47,18 @@ test("a video stops when it is scrolled away", async ({ page }) => {
   await page.mouse.wheel(0, 1000);
 
   await expect(page.locator("video")).toHaveCount(0);
+});
+
+test("a mouse that drags past half the page and rests there turns it", async ({ page }) => {
+  await page.getByLabel("Watch", { exact: true }).click();
+  await expect(button(page, "Pause")).toBeVisible();
+
+  await page.mouse.move(200, 620);
+  await page.mouse.down();
+  await page.mouse.move(200, 110, { steps: 20 });
+  // Drifting back takes all the speed out of the drag.
+  await page.mouse.move(200, 130, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(button(page, "Next video")).toBeDisabled();
 });
