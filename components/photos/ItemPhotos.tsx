@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { slidesOf } from "@/components/item/MediaTile";
 import { MissingItem } from "@/components/item/MissingItem";
+import { slidesOf } from "@/components/item/slides";
 import type { ShownItem } from "@/db/shownItems";
 import { useFileUri } from "@/hooks/data/useFileUri";
 import { useItem } from "@/hooks/item/useItem";

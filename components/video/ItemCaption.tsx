@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ItemAvatar } from "@/components/item/ItemAvatar";
 import { shortName, sourceDetails, sourceName } from "@/components/item/itemLook";
 import { SavedText } from "@/components/item/SavedText";
-import { Avatar } from "@/components/ui/Avatar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ShownItem } from "@/db/shownItems";
@@ -26,7 +26,7 @@ export function ItemCaption({ item, clip }: { item: ShownItem; clip: Clip }): Re
           className="min-h-11 flex-1 flex-row items-center gap-3"
           onPress={() => open(item)}
         >
-          <Avatar name={name} path={item.authorAvatarPath} size={40} />
+          <ItemAvatar item={item} size={40} />
           <View className="flex-1">
             <Text variant="name" numberOfLines={1}>
               {name}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,8 @@ import { useItem } from "@/hooks/item/useItem";
 
 import { clipAt } from "./clip";
 import { ItemCaption } from "./ItemCaption";
-import { type PageState, VideoPage } from "./VideoPage";
+import type { PageState } from "./pageState";
+import { VideoPage } from "./VideoPage";
 
 function Warning({ warning, onShow }: { warning: string; onShow: () => void }) {
   return (
@@ -29,17 +30,17 @@ function Warning({ warning, onShow }: { warning: string; onShow: () => void }) {
 
 interface Props extends PageState {
   video: VideoRef;
-  /** The user opened this one from its card, past any content warning. */
-  wasChosen: boolean;
+  /** The user has gone past its content warning, here or on its card. */
+  isUnfolded: boolean;
+  onUnfold: () => void;
 }
 
-export function SavedVideoPage({ video, wasChosen, ...state }: Props): ReactNode {
+export function SavedVideoPage({ video, isUnfolded, onUnfold, ...state }: Props): ReactNode {
   const item = useItem(video.itemId);
   const uriOf = useFileUri();
-  const [isUnfolded, setUnfolded] = useState(wasChosen);
   if (!item) return null;
   if (item.contentWarning && !isUnfolded) {
-    return <Warning warning={item.contentWarning} onShow={() => setUnfolded(true)} />;
+    return <Warning warning={item.contentWarning} onShow={onUnfold} />;
   }
 
   const clip = clipAt(item, video.path, uriOf);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { Feed } from "@/db/feeds";
@@ -18,6 +18,8 @@ interface Props extends PagerFrame {
 
 export function SavedVideos({ feed, start, ...frame }: Props): ReactNode {
   const { videos, loadMore } = useSavedVideos(feed, start);
+  // Kept here, since turning the phone can mount a page anew.
+  const [unfoldedIds, setUnfoldedIds] = useState(start ? [start.itemId] : []);
   if (videos.length === 0) {
     return (
       <NoVideos frame={frame}>
@@ -37,7 +39,12 @@ export function SavedVideos({ feed, start, ...frame }: Props): ReactNode {
       startKey={start && keyOf(start)}
       loadMore={loadMore}
       renderPage={(video, state) => (
-        <SavedVideoPage video={video} wasChosen={video.itemId === start?.itemId} {...state} />
+        <SavedVideoPage
+          video={video}
+          isUnfolded={unfoldedIds.includes(video.itemId)}
+          onUnfold={() => setUnfoldedIds([...unfoldedIds, video.itemId])}
+          {...state}
+        />
       )}
     />
   );

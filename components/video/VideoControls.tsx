@@ -15,7 +15,6 @@ export function VideoControls({ video }: { video: FilePlayer }): ReactNode {
         tone="onFill"
         icon={video.isPlaying ? "pause" : "play"}
         label={video.isPlaying ? "Pause" : "Play"}
-        disabled={video.hasFailed}
         onPress={video.toggle}
       />
       <SeekBar file={video} />

@@ -8,7 +8,7 @@ import type { Turn } from "@/hooks/playback/useTurn";
 import { usePageIndex } from "@/hooks/ui/usePageIndex";
 
 import { DarkScreen } from "./DarkScreen";
-import type { PageState } from "./VideoPage";
+import type { PageState } from "./pageState";
 
 /** What the screen around a pager decides. */
 export interface PagerFrame {

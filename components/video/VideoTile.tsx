@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { shortName } from "@/components/item/itemLook";
-import type { MediaOwner, Slide } from "@/components/item/MediaTile";
+import type { MediaOwner } from "@/components/item/MediaTile";
+import type { Slide } from "@/components/item/slides";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Picture } from "@/components/ui/Picture";

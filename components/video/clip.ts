@@ -1,4 +1,4 @@
-import type { Slide } from "@/components/item/MediaTile";
+import type { Slide } from "@/components/item/slides";
 import type { ShownItem } from "@/db/shownItems";
 import { playerUrlOf } from "@/lib/embed";
 
