@@ -5,6 +5,7 @@ import { page } from "@/test/fakes/Fetcher";
 import type { Answer, Route } from "@/test/fakes/Web";
 import { createPhone, expectCards, tap, type } from "@/test/helpers/app";
 import { reportFromEditor, write } from "@/test/helpers/composer";
+import { doubleTextSize } from "@/test/helpers/largeText";
 import { pickedPhoto, pickedVideo } from "@/test/helpers/ownPosts";
 
 const link = "https://example.com/tides";
@@ -105,4 +106,15 @@ test("a link for selected words makes no card and no request", async () => {
 
   expect(screen.queryByRole("link")).toBeNull();
   expect(phone.web.requests).toEqual([]);
+});
+
+test("with large text, the title makes way for the buttons", async () => {
+  const phone = createPhone();
+  doubleTextSize();
+  await phone.launch();
+
+  await tap("Write a post");
+
+  expect(screen.getByLabelText("Post")).toBeOnTheScreen();
+  expect(screen.queryByText("New post")).toBeNull();
 });

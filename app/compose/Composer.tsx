@@ -55,7 +55,7 @@ function DraftScreen({ start, onDiscarded }: { start: Draft; onDiscarded: () => 
         )}
         <View className="gap-1">
           <View className="flex-row gap-4">
-            <Avatar name="You" path={null} size={48} />
+            <Avatar name={null} path={null} size={48} />
             <View className="flex-1 py-2.5">
               <RichTextInput
                 editor={editor}

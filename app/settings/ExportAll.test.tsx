@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createNodeOutsideFolder } from "@/test/fakes/OutsideFolder";
 import { createPhone, tap } from "@/test/helpers/app";
@@ -58,4 +58,15 @@ test("a library too large for one ZIP goes to a chosen folder", async () => {
 
   expect(await screen.findByText(/^Saved in Backups\/tuckaway-/)).toBeVisible();
   limit.restore();
+});
+
+test("Cancel is not live at once, so that a double tap does not stop the export", async () => {
+  const phone = createPhone();
+  phone.pickers.pickFolder.mockReturnValue(new Promise(() => {}));
+  await openSetting(phone, "Export all");
+
+  fireEvent.press(screen.getByLabelText("Save to a folder"));
+
+  expect(screen.getByLabelText("Cancel")).toBeDisabled();
+  await waitFor(() => expect(screen.getByLabelText("Cancel")).toBeEnabled());
 });

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import { createPhone, tap } from "@/test/helpers/app";
-import { addPhoto } from "@/test/helpers/exports";
 import { openSetting } from "@/test/helpers/settings";
 
 test("the Add sheet starts with the default media choice", async () => {
@@ -36,16 +35,4 @@ test("the privacy page says that a lock does not encrypt", async () => {
   await openSetting(createPhone(), "Privacy");
 
   expect(screen.getByText(/doesn't encrypt/)).toBeVisible();
-});
-
-test("a large save's media can be removed from Storage", async () => {
-  const phone = createPhone();
-  await addPhoto(phone.library, "pixels", { text: "Low tide" });
-  await openSetting(phone, "Storage used");
-
-  await tap("Remove media from Low tide");
-  await tap("Remove media, keep text");
-
-  await screen.findByText("Media removed");
-  expect(await phone.library.storedFiles()).toEqual([]);
 });

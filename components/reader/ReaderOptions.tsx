@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { type TextStyle, View } from "react-native";
 
+import { ChoiceTile } from "@/components/settings/ChoiceTile";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { useReaderFonts } from "@/hooks/reader/useReaderFonts";
 import { useReaderPrefs } from "@/hooks/reader/useReaderPrefs";
 import { readerFonts, readerSizes, readerThemes } from "@/lib/readerPrefs";
@@ -30,14 +30,14 @@ function FontChoice() {
   return (
     <View role="radiogroup" aria-label="Font" className="flex-row gap-2">
       {readerFonts.map((font) => (
-        <Tile
+        <ChoiceTile
           key={font}
           label={fontNames[font]}
           isChosen={font === prefs.font}
           onPress={() => change({ font })}
         >
           <Text style={[specimen, { fontFamily: familyOf(font) }]}>Aa</Text>
-        </Tile>
+        </ChoiceTile>
       ))}
     </View>
   );
@@ -75,11 +75,15 @@ function ThemeChoice() {
   const [prefs, change] = useReaderPrefs();
   return (
     <View role="radiogroup" aria-label="Theme" className="flex-row gap-2">
-      <Tile label="Auto" isChosen={prefs.theme === null} onPress={() => change({ theme: null })}>
+      <ChoiceTile
+        label="Auto"
+        isChosen={prefs.theme === null}
+        onPress={() => change({ theme: null })}
+      >
         <Icon name="contrast" size={28} />
-      </Tile>
+      </ChoiceTile>
       {readerThemes.map((theme) => (
-        <Tile
+        <ChoiceTile
           key={theme}
           label={themeNames[theme]}
           isChosen={theme === prefs.theme}
@@ -89,33 +93,8 @@ function ThemeChoice() {
             className="h-6 w-6 rounded-full border border-muted"
             style={{ backgroundColor: readerPaletteFor(theme, "sky").page }}
           />
-        </Tile>
+        </ChoiceTile>
       ))}
     </View>
-  );
-}
-
-interface TileProps {
-  label: string;
-  isChosen: boolean;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-function Tile({ label, isChosen, onPress, children }: TileProps) {
-  const surface = isChosen ? "border-accent bg-accentTint" : "border-edge bg-control";
-  return (
-    <Touchable
-      role="radio"
-      label={label}
-      aria-checked={isChosen}
-      className={`flex-1 items-center gap-0.5 rounded-[20px] border py-2 ${surface}`}
-      onPress={onPress}
-    >
-      <View className="min-h-8 justify-center">{children}</View>
-      <Text variant="caption" tone={isChosen ? "accent" : "muted"}>
-        {label}
-      </Text>
-    </Touchable>
   );
 }

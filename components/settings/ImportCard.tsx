@@ -16,7 +16,7 @@ export function ImportCard({ progress }: { progress: ImportProgress }): ReactNod
   const { links, done, unreachable } = progress;
   const stage = stageOf(progress);
   const actions = useImportActions(progress);
-  const button = { isCompact: true, className: "flex-1" };
+  const button = { isCompact: true, className: "grow" };
 
   return (
     <Group
@@ -26,7 +26,7 @@ export function ImportCard({ progress }: { progress: ImportProgress }): ReactNod
       <View className="gap-4 p-5">
         <Fact {...stages[stage]} detail={countFetched(progress)} className="" />
         {stage !== "finished" && <ProgressBar label="Import" share={done / links} />}
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {stage === "fetching" && (
             <Button {...button} look="tinted" icon="pause" label="Pause" onPress={actions.pause} />
           )}

@@ -9,21 +9,23 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useItem } from "@/hooks/item/useItem";
 import { useOpenItem } from "@/hooks/item/useOpenItem";
 import { useRemoveMedia } from "@/hooks/settings/useRemoveMedia";
+import { useIsTextLarge } from "@/hooks/ui/useIsTextLarge";
 import { formatBytes } from "@/lib/format";
 
 export function LargeSave({ id }: { id: string }): ReactNode {
   const item = useItem(id);
   const openItem = useOpenItem();
   const removeMedia = useRemoveMedia();
+  const isTextLarge = useIsTextLarge();
   if (!item) return null;
 
   const name = shortName(item);
   const hasRemovableMedia = item.kind !== "ownPost" && item.mediaMode === "full";
   return (
-    <View className="flex-row items-center gap-2 pr-4">
+    <View className={`pr-4 ${isTextLarge ? "" : "flex-row items-center gap-2"}`}>
       <Touchable
         label={name}
-        className="flex-1 flex-row items-center gap-4 py-3 pl-5"
+        className={`flex-row items-center gap-4 py-3 pl-5 ${isTextLarge ? "" : "flex-1"}`}
         onPress={() => openItem(item)}
       >
         <Picture
@@ -43,11 +45,11 @@ export function LargeSave({ id }: { id: string }): ReactNode {
       {hasRemovableMedia && (
         <Touchable
           label={`Remove media from ${name}`}
-          className="min-h-11 justify-center rounded-2xl bg-accentTint px-3"
+          className={`min-h-11 justify-center rounded-2xl bg-accentTint px-3 ${isTextLarge ? "mb-4 ml-5" : ""}`}
           onPress={() => removeMedia(id)}
         >
           <Text variant="count" tone="accent" className="text-center">
-            {"Remove\nmedia"}
+            {isTextLarge ? "Remove media" : "Remove\nmedia"}
           </Text>
         </Touchable>
       )}

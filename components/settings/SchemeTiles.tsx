@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import type { ViewState } from "@/store/viewSlice";
+
+import { ChoiceTile } from "./ChoiceTile";
 
 const schemes = [
   { scheme: "light", label: "Light", icon: "sunny-outline" },
@@ -19,27 +19,17 @@ interface Props {
 
 export function SchemeTiles({ chosen, onChoose }: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Theme" className="flex-row gap-3">
-      {schemes.map(({ scheme, label, icon }) => {
-        const isChosen = scheme === chosen;
-        const tone = isChosen ? "accent" : "muted";
-        const surface = isChosen ? "border-accent bg-accentTint" : "border-edge bg-control";
-        return (
-          <Touchable
-            key={scheme}
-            role="radio"
-            label={label}
-            aria-checked={isChosen}
-            className={`flex-1 items-center gap-2 rounded-3xl border py-5 ${surface}`}
-            onPress={() => onChoose(scheme)}
-          >
-            <Icon name={icon} size={24} tone={tone} />
-            <Text variant="caption" tone={tone}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label="Theme" className="flex-row gap-2">
+      {schemes.map(({ scheme, label, icon }) => (
+        <ChoiceTile
+          key={scheme}
+          label={label}
+          isChosen={scheme === chosen}
+          onPress={() => onChoose(scheme)}
+        >
+          <Icon name={icon} size={24} tone={scheme === chosen ? "accent" : "muted"} />
+        </ChoiceTile>
+      ))}
     </View>
   );
 }

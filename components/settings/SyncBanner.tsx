@@ -62,7 +62,8 @@ function describe({ status, waiting }: Props): ComponentProps<typeof Banner> {
   }
 
   const toCome = { icon: "time-outline", tone: "accent" } as const;
-  if (lastSyncAt === null) return { ...toCome, title: "Not synced yet" };
+  if (lastSyncAt === null)
+    return { ...toCome, title: "Not synced yet", message: "Tap Sync now to start." };
   const when = `${formatDate(lastSyncAt)} at ${format(lastSyncAt, "p")}`;
   if (waiting > 0) {
     return { ...toCome, title: describeWaiting(waiting), message: `Last synced ${when}` };

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { writePlace } from "@/db/sync/state";
 import { createPhone, type Phone, tap } from "@/test/helpers/app";
 
 function phoneWithFolder() {
@@ -50,6 +51,35 @@ test("with a locked feed, a refused unlock opens no picker", async () => {
   await tap("Sync folder");
 
   expect(phone.pickers.pickFolder).not.toHaveBeenCalled();
+});
+
+describe.each(["Sync", "Sync media"])('with a locked feed, turning on "%s"', (name) => {
+  /** A place was chosen earlier, so the switch alone would send the library there. */
+  function lockedPhone() {
+    const phone = createPhone();
+    phone.library.addFeed({ locked: true });
+    writePlace(phone.db, { type: "folder", bookmark: "shared", name: "Shared notes" });
+    return phone;
+  }
+
+  test("does nothing after a refused unlock", async () => {
+    const phone = lockedPhone();
+    phone.biometrics.prompt.mockResolvedValue("refused");
+    await openSettings(phone);
+
+    await tap(name);
+
+    expect(phone.biometrics.prompt).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole("switch", { name })).not.toBeChecked();
+  });
+
+  test("works after an unlock", async () => {
+    await openSettings(lockedPhone());
+
+    await tap(name);
+
+    expect(await screen.findByRole("switch", { name, checked: true })).toBeOnTheScreen();
+  });
 });
 
 test("signed out of iCloud, the banner says why the app is local-only", async () => {

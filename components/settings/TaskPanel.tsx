@@ -2,13 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import type { TaskControl } from "@/hooks/settings/useTask";
 
 import { Panel } from "./Panel";
+import { TaskProgress } from "./TaskProgress";
 
 interface Props {
   icon: IconName;
@@ -46,7 +45,7 @@ export function TaskPanel({
         </Text>
       </View>
       {state.status === "working" ? (
-        <Progress label={workingLabel} share={state.share} onCancel={reset} />
+        <TaskProgress label={workingLabel} share={state.share} onCancel={reset} />
       ) : (
         <View aria-live="polite" className="gap-3">
           {state.status === "failed" && (
@@ -61,30 +60,5 @@ export function TaskPanel({
         </View>
       )}
     </Panel>
-  );
-}
-
-function Progress({
-  label,
-  share,
-  onCancel,
-}: {
-  label: string;
-  share: number;
-  onCancel: () => void;
-}) {
-  return (
-    <View className="gap-3">
-      <View className="flex-row justify-between gap-3">
-        <Text variant="smallBold" className="shrink">
-          {label}
-        </Text>
-        <Text variant="smallBold" tone="muted">
-          {Math.round(share * 100)}%
-        </Text>
-      </View>
-      <ProgressBar label={label} share={share} />
-      <Button look="secondary" label="Cancel" className="mt-2" onPress={onCancel} />
-    </View>
   );
 }
