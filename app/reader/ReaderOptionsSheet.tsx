@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ReaderOptions } from "@/components/reader/ReaderOptions";
 import { ReaderThemed } from "@/components/reader/ReaderThemed";
 import { Button } from "@/components/ui/Button";
+import { useIsLow } from "@/hooks/ui/useIsLow";
 import { useIsWide } from "@/hooks/ui/useIsWide";
 
 const BELOW_THE_BAR = 68;
@@ -13,16 +14,22 @@ const BELOW_THE_BAR = 68;
 /** The Aa menu. Unlike other sheets it dims nothing, so that each change shows in the article. */
 export function ReaderOptionsSheet(): ReactNode {
   const navigation = useNavigation();
-  const { top, bottom } = useSafeAreaInsets();
-  const corner = useIsWide() ? "items-end justify-start" : "items-center justify-end";
+  const { top, bottom, right } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isLow = useIsLow();
+  const corner = isWide || isLow ? "items-end justify-start" : "items-center justify-end";
   const close = () => navigation.goBack();
 
   return (
     <ReaderThemed>
       <View
         accessibilityViewIsModal
-        className={`flex-1 px-3 ${corner}`}
-        style={{ paddingTop: top + BELOW_THE_BAR, paddingBottom: Math.max(bottom, 12) }}
+        className={`flex-1 pl-3 ${corner}`}
+        style={{
+          paddingTop: top + BELOW_THE_BAR,
+          paddingBottom: Math.max(bottom, 12),
+          paddingRight: right + 12,
+        }}
         onAccessibilityEscape={close}
       >
         <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={close} />

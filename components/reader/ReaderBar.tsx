@@ -6,6 +6,7 @@ import { BAR_TEXT_SCALE } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsCramped } from "@/hooks/ui/useIsCramped";
 
 const tabs = ["Reader", "Original page"] as const;
 export type ReaderTab = (typeof tabs)[number];
@@ -19,9 +20,11 @@ interface Props {
 /** Quieter than other screens' headers: no title and no tiles, on the colour of the page. */
 export function ReaderBar({ itemId, tab, onChooseTab }: Props): ReactNode {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   return (
-    <View className="min-h-14 flex-row items-center px-2">
-      <View className="min-w-11 flex-1">
+    <View className="min-h-14 flex-row items-center px-1">
+      {/* Ends of one width centre the tabs, where there is room for that. */}
+      <View className={`grow ${isCramped ? "w-11" : "w-[88px]"}`}>
         <IconButton isBare icon="chevron-back" label="Back" onPress={navigation.goBack} />
       </View>
       <View role="tablist" className="shrink flex-row">
@@ -49,7 +52,7 @@ export function ReaderBar({ itemId, tab, onChooseTab }: Props): ReactNode {
           </Touchable>
         ))}
       </View>
-      <View className="min-w-[88px] flex-1 flex-row justify-end">
+      <View className="w-[88px] grow flex-row justify-end">
         <IconButton
           isBare
           icon="text"

@@ -61,6 +61,12 @@ addEventListener("scroll", () => {
 addEventListener("resize", returnToPlace);
 new ResizeObserver(returnToPlace).observe(article);
 
+// A picture that is damaged, or on another device, leaves no broken icon behind.
+for (const picture of article.querySelectorAll("img")) {
+  picture.addEventListener("error", () => picture.remove());
+  if (picture.complete && picture.naturalWidth === 0) picture.remove();
+}
+
 // A footnote opens over the text, so that reading it does not lose the place.
 function followWithinPage(link) {
   const id = link.getAttribute("href").slice(1);

@@ -36,6 +36,18 @@ const test = base.extend<{ saveArticle: (before?: string, after?: string) => Pro
     }),
 });
 
+test("a picture whose file is gone leaves no broken icon", async ({ page, site, saveArticle }) => {
+  site.serve("/crab.svg", "image/svg+xml", picture);
+  await saveArticle('<img src="crab.svg" alt="A crab">');
+  await page.route("**/items/**/*.svg", (route) => route.fulfill({ status: 404 }));
+  await page.reload();
+
+  await press(page, "Open Tide pools");
+
+  await expect(pool(page, 1)).toBeVisible();
+  await expect(article(page).locator("img")).toHaveCount(0);
+});
+
 test("both tabs show their pictures after the site has gone", async ({
   page,
   site,
@@ -147,4 +159,13 @@ test("the text is set in the bundled font", async ({ page, saveArticle }) => {
   });
 
   expect(faces).toEqual(["reader-serif"]);
+});
+
+test("the tabs sit in the middle of the bar", async ({ page, saveArticle }) => {
+  await saveArticle();
+  await press(page, "Open Tide pools");
+
+  const tabs = await page.getByRole("tablist").filter({ hasText: "Reader" }).boundingBox();
+
+  expect(tabs!.x + tabs!.width / 2).toBeCloseTo(page.viewportSize()!.width / 2, 0);
 });
