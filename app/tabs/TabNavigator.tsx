@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -26,6 +26,15 @@ function TabFrame({ children, ...bar }: TabBarProps & { children: ReactNode }) {
   );
 }
 
+type TabNavigation = Pick<BottomTabBarProps["navigation"], "getState" | "emit" | "navigate">;
+
+function pressTab(navigation: TabNavigation, name: keyof TabRoutes) {
+  const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+  // On this event, a tab that is already showing scrolls to its top.
+  navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+  navigation.navigate(name);
+}
+
 export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
@@ -34,7 +43,7 @@ export function TabNavigator(): ReactNode {
       layout={({ state, navigation, children }) => (
         <TabFrame
           current={state.routes[state.index]?.name}
-          onChoose={(name) => navigation.navigate(name)}
+          onChoose={(name) => pressTab(navigation, name)}
         >
           {children}
         </TabFrame>

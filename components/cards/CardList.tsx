@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 
 import { useContentPadding } from "@/hooks/ui/useContentPadding";
@@ -34,6 +35,8 @@ export function CardList<Entry extends object>({
   ...options
 }: Props<Entry>): ReactNode {
   const { paddingTop, paddingBottom } = useContentPadding(SPACE_BELOW);
+  const list = useRef<FlashListRef<Entry | null>>(null);
+  useScrollToTop(list);
 
   // The list holds its first visible row still when cards are added. With this as a row of its own,
   // a new card comes into view for a reader at the top, and moves nothing for one further down.
@@ -45,6 +48,7 @@ export function CardList<Entry extends object>({
   );
   return (
     <FlashList
+      ref={list}
       data={[null, ...entries]}
       keyExtractor={(entry) => (entry ? keyOf(entry) : "top")}
       getItemType={(entry) => (entry ? typeOf(entry) : "top")}

@@ -1,6 +1,10 @@
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
@@ -12,8 +16,11 @@ interface Props extends ScreenProps {
 }
 
 function Column({ className = "gap-8 px-5 pt-3", children }: Omit<Props, "header">) {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scroller);
   return (
     <KeyboardAwareScrollView
+      ref={scroller}
       bottomOffset={32}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}
