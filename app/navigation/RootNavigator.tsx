@@ -1,7 +1,6 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import {
@@ -9,7 +8,6 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Composer } from "@/app/compose/Composer";
@@ -29,6 +27,7 @@ import { AddLink } from "@/app/save/AddLink";
 import { SearchScreen } from "@/app/search/SearchScreen";
 import { SettingsStack } from "@/app/settings/SettingsStack";
 import { TabNavigator } from "@/app/tabs/TabNavigator";
+import { ScreenFrame } from "@/components/navigation/ScreenFrame";
 import { useIncomingShares } from "@/hooks/app/useIncomingShares";
 import { useNotices } from "@/hooks/app/useNotices";
 import { useLeaveLockedRoutes } from "@/hooks/locks/useLeaveLockedRoutes";
@@ -44,15 +43,6 @@ const sheet: NativeStackNavigationOptions = {
   animation: "fade",
   contentStyle: { backgroundColor: "transparent" },
 };
-
-/** Keeps VoiceOver out of a screen that a sheet covers. The navigator does that only on Android. */
-function ScreenFrame({ children }: { children: ReactNode }) {
-  return (
-    <View className="flex-1" collapsable={false} aria-hidden={!useIsFocused()}>
-      {children}
-    </View>
-  );
-}
 
 export function RootNavigator(): ReactNode {
   const { scheme, palette } = useAppearance();
