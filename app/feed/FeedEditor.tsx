@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { RouteProps } from "@/app/navigation/routes";
 import { KindChips } from "@/components/feeds/KindChips";
 import { PrivacyFields } from "@/components/feeds/PrivacyFields";
+import { SortFields } from "@/components/feeds/SortFields";
 import { SourceFields } from "@/components/localFeeds/SourceFields";
 import { Button } from "@/components/ui/Button";
 import { Field, FieldError } from "@/components/ui/Field";
@@ -12,68 +13,8 @@ import { Header } from "@/components/ui/Header";
 import { Row } from "@/components/ui/Row";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
-import { Segmented } from "@/components/ui/Segmented";
-import { type FeedForm, useFeedForm } from "@/hooks/feeds/useFeedForm";
+import { useFeedForm } from "@/hooks/feeds/useFeedForm";
 import { useFeeds } from "@/hooks/feeds/useFeeds";
-
-const sortFields = [
-  { value: "savedAt", label: "Date saved" },
-  { value: "postedAt", label: "Date posted" },
-] as const;
-
-const sortDirs = [
-  { value: "desc", label: "Newest first" },
-  { value: "asc", label: "Oldest first" },
-] as const;
-
-const localSortDirs = [
-  { value: "desc", label: "Newest · Z–A" },
-  { value: "asc", label: "Oldest · A–Z" },
-] as const;
-
-function KindsAndSort({ fields, errors, change }: FeedForm) {
-  return (
-    <>
-      <Section caption="Show">
-        <View className="flex-row flex-wrap gap-x-2">
-          <KindChips kinds={fields.kinds} onChange={(kinds) => change({ kinds })} />
-        </View>
-        <FieldError message={errors.kinds} />
-      </Section>
-
-      <Section
-        caption="Sort"
-        note={fields.sortField === "postedAt" ? "Items with no date come last." : undefined}
-      >
-        <Segmented
-          label="Sort by"
-          options={sortFields}
-          value={fields.sortField}
-          onChange={(sortField) => change({ sortField })}
-        />
-        <Segmented
-          label="Order"
-          options={sortDirs}
-          value={fields.sortDir}
-          onChange={(sortDir) => change({ sortDir })}
-        />
-      </Section>
-    </>
-  );
-}
-
-function LocalOrder({ fields, change }: FeedForm) {
-  return (
-    <Section caption="Sort" note="An album goes by date taken, and a folder by file name.">
-      <Segmented
-        label="Order"
-        options={localSortDirs}
-        value={fields.sortDir}
-        onChange={(sortDir) => change({ sortDir })}
-      />
-    </Section>
-  );
-}
 
 export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
   const feed = useFeeds().find(({ id }) => id === route.params.feedId);
@@ -100,9 +41,16 @@ export function FeedEditor({ route }: RouteProps<"FeedEditor">): ReactNode {
         />
       )}
 
-      {!isLocal && <KindsAndSort {...form} />}
+      {!isLocal && (
+        <Section caption="Show">
+          <View className="flex-row flex-wrap gap-x-2">
+            <KindChips kinds={fields.kinds} onChange={(kinds) => change({ kinds })} />
+          </View>
+          <FieldError message={errors.kinds} />
+        </Section>
+      )}
       {(isLocal || !feed) && <SourceFields fields={fields} change={change} isNew={!feed} />}
-      {isLocal && <LocalOrder {...form} />}
+      <SortFields fields={fields} change={change} />
 
       {!isHome && <PrivacyFields fields={fields} change={change} />}
 

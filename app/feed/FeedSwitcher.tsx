@@ -5,6 +5,7 @@ import { feedIcon } from "@/components/feeds/feedLook";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetButtons } from "@/components/ui/SheetButtons";
 import { SheetRow } from "@/components/ui/SheetRow";
 import type { Feed } from "@/db/feeds";
 import { useServices } from "@/hooks/app/useServices";
@@ -49,14 +50,16 @@ export function FeedSwitcher(): ReactNode {
   const isUnlocked = useAccess() === "unlocked";
   const { lock } = useServices();
   return (
-    <Sheet title="Your feeds">
-      {feeds.map((feed) => (
-        <FeedChoice key={feed.id} feed={feed} isCurrent={feed.id === current.id} />
-      ))}
-      <SheetRow icon="add" tone="accent" label="New feed" onPress={() => openEditor()} />
+    <Sheet
+      title="Your feeds"
+      footer={<SheetButtons label="New feed" onPress={() => openEditor()} />}
+    >
       {isUnlocked && (
         <SheetRow icon="lock-closed-outline" tone="accent" label="Lock now" onPress={lock.relock} />
       )}
+      {feeds.map((feed) => (
+        <FeedChoice key={feed.id} feed={feed} isCurrent={feed.id === current.id} />
+      ))}
     </Sheet>
   );
 }

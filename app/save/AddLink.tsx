@@ -67,15 +67,15 @@ export function AddLink({ route }: RouteProps<"AddLink">): ReactNode {
             </View>
           </Section>
         )}
-        <Section caption="Save to">
-          <FeedPicker feedIds={form.feedIds} onChange={form.setFeedIds} />
-        </Section>
         <Segmented
           label="Media"
           options={mediaOptions}
           value={form.mediaMode}
           onChange={form.setMediaMode}
         />
+        <Section caption="Save to">
+          <FeedPicker feedIds={form.feedIds} onChange={form.setFeedIds} />
+        </Section>
       </View>
     </Sheet>
   );

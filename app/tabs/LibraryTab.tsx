@@ -1,43 +1,15 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { FeedCover } from "@/components/feeds/FeedCover";
+import { FeedGrid } from "@/components/feeds/FeedGrid";
 import { FeedOrder } from "@/components/feeds/FeedOrder";
 import { ShelfTile } from "@/components/feeds/ShelfTile";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { Section } from "@/components/ui/Section";
-import type { Feed } from "@/db/feeds";
 import { useFeeds } from "@/hooks/feeds/useFeeds";
-import { useOpenFeed } from "@/hooks/feeds/useOpenFeed";
 import { useOpenFeedEditor } from "@/hooks/feeds/useOpenFeedEditor";
-import { useIsWide } from "@/hooks/ui/useIsWide";
-
-function FeedGrid({ feeds }: { feeds: Feed[] }) {
-  const open = useOpenFeed();
-  const edit = useOpenFeedEditor();
-  const width = useIsWide() ? "w-1/3" : "w-1/2";
-  return (
-    <Section caption="Feeds">
-      <View className="-m-1.5 flex-row flex-wrap">
-        {feeds.map((feed) => (
-          <View key={feed.id} className={`p-1.5 ${width}`}>
-            <FeedCover feed={feed} onOpen={() => open(feed, "Feed")}>
-              <IconButton
-                isBare
-                icon="options-outline"
-                label={`Edit ${feed.name}`}
-                onPress={() => edit(feed)}
-              />
-            </FeedCover>
-          </View>
-        ))}
-      </View>
-    </Section>
-  );
-}
 
 export function LibraryTab(): ReactNode {
   const feeds = useFeeds();

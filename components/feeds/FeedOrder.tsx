@@ -18,7 +18,7 @@ export function FeedOrder({ feeds }: { feeds: Feed[] }): ReactNode {
       {feeds.map((feed, index) => (
         <View key={feed.id} className="flex-row items-center gap-1 py-3 pl-5 pr-4">
           <IconTile icon={feedIcon(feed)} tone="accent" />
-          <Text variant="label" numberOfLines={1} className="flex-1 px-3">
+          <Text variant="label" numberOfLines={2} className="flex-1 px-3 text-left">
             {feed.name}
           </Text>
           <IconButton

@@ -30,7 +30,7 @@ function Entry({
         variant="label"
         tone={isCurrent ? "accent" : "body"}
         numberOfLines={1}
-        className="flex-1"
+        className="flex-1 text-left"
       >
         {props.label}
       </Text>

@@ -11,16 +11,18 @@ interface Props {
   tone: Tone;
   title: string;
   message?: string | null;
-  /** A button at the far end. */
+  /** A button at the far end, or below when large text leaves no room there. */
   children?: ReactNode;
 }
 
 /** A tinted strip that tells how something stands. */
 export function Banner({ icon, tone, title, message, children }: Props): ReactNode {
   return (
-    <View className={`flex-row items-center gap-3 rounded-2xl pl-4 pr-2 ${surfaces[tone]}`}>
+    <View
+      className={`flex-row flex-wrap items-center gap-x-3 rounded-2xl pl-4 pr-2 ${surfaces[tone]}`}
+    >
       {icon === "spinner" ? <Spinner label={title} /> : <Icon name={icon} tone={tone} />}
-      <View className="flex-1 py-3">
+      <View className="shrink grow basis-28 py-3">
         <Text variant="smallBold" tone={tone}>
           {title}
         </Text>
@@ -30,7 +32,7 @@ export function Banner({ icon, tone, title, message, children }: Props): ReactNo
           </Text>
         ) : null}
       </View>
-      {children}
+      {children ? <View className="ml-auto">{children}</View> : null}
     </View>
   );
 }

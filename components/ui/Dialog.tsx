@@ -3,6 +3,7 @@ import { BackHandler, Platform, ScrollView, View } from "react-native";
 
 import type { DialogRequest } from "@/context/FeedbackContext";
 import { useDismissKeyboard } from "@/hooks/ui/useDismissKeyboard";
+import { useIsLow } from "@/hooks/ui/useIsLow";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -23,6 +24,7 @@ export function Dialog({
   onAnswer,
 }: Props): ReactNode {
   const tone = isDestructive ? "danger" : "accent";
+  const isLow = useIsLow();
   const decline = () => onAnswer(false);
 
   useDismissKeyboard();
@@ -41,7 +43,7 @@ export function Dialog({
       // A View ignores `aria-modal`.
       accessibilityViewIsModal
       aria-label={title}
-      className="absolute inset-0 items-center justify-center px-6 py-12"
+      className={`absolute inset-0 items-center justify-center px-6 ${isLow ? "py-4" : "py-12"}`}
       onAccessibilityEscape={decline}
     >
       <Scrim onPress={decline} />
@@ -49,11 +51,13 @@ export function Dialog({
         className="w-full max-w-sm grow-0 rounded-[44px] border border-line bg-card"
         contentContainerClassName="gap-3 p-8"
       >
-        <View
-          className={`mb-3 h-20 w-20 items-center justify-center self-center rounded-[30px] ${surfaces[tone]}`}
-        >
-          <Icon name={icon} size={36} tone={tone} />
-        </View>
+        {!isLow && (
+          <View
+            className={`mb-3 h-20 w-20 items-center justify-center self-center rounded-[30px] ${surfaces[tone]}`}
+          >
+            <Icon name={icon} size={36} tone={tone} />
+          </View>
+        )}
         <Text role="heading" variant="display" className="text-center">
           {title}
         </Text>

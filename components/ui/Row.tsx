@@ -31,7 +31,7 @@ export function Row({
     >
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
-        <Text variant="label" tone={tone === "danger" ? "danger" : "title"}>
+        <Text variant="label" tone={tone === "danger" ? "danger" : "title"} className="text-left">
           {props.label}
         </Text>
         {hint !== undefined && (

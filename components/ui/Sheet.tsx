@@ -53,7 +53,8 @@ export function Sheet({ title, children, footer }: Props): ReactNode {
                   role="heading"
                   variant="section"
                   tone="muted"
-                  className="px-8 py-4 text-center"
+                  numberOfLines={2}
+                  className="mx-8 my-4 text-center"
                 >
                   {title}
                 </Text>

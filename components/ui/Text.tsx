@@ -34,6 +34,9 @@ const tones = {
 type TextVariant = keyof typeof variants;
 export type Tone = keyof typeof tones;
 
+/** Large type grows less with the system's text size, so that a word still fits on a line. */
+const mostGrowth: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.5 };
+
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -45,5 +48,11 @@ export function Text({
   className = "",
   ...props
 }: Props): ReactNode {
-  return <NativeText className={`${variants[variant]} ${tones[tone]} ${className}`} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostGrowth[variant]}
+      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      {...props}
+    />
+  );
 }
