@@ -54,6 +54,14 @@ test("an item moves to another feed", async () => {
   await expectCards(["Low tide"]);
 });
 
+test("marking an item as read says so", async () => {
+  await openMenuIn({ name: "Coast" });
+
+  await tap("Mark as read");
+
+  expect(screen.getByText("Marked as read")).toBeOnTheScreen();
+});
+
 test("taking an item out of its last locked feed asks first", async () => {
   const { library } = await openMenuIn({ name: "Gifts", locked: true });
 

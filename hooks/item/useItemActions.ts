@@ -32,6 +32,13 @@ export function useItemActions({ id, readAt }: ShownItem): ItemActions {
       });
     });
 
+  const toggleRead = () =>
+    attempt("Couldn't change that", () => {
+      const isNowRead = readAt === null;
+      markRead(library, id, isNowRead);
+      toast({ message: isNowRead ? "Marked as read" : "Marked as unread", outcome: "success" });
+    });
+
   async function purge() {
     const isSure = await ask({
       icon: "trash-outline",
@@ -45,7 +52,7 @@ export function useItemActions({ id, readAt }: ShownItem): ItemActions {
 
   return {
     refetch: () => attempt("Couldn't start the re-fetch", () => refetchItems(library, [id])),
-    toggleRead: () => attempt("Couldn't change that", () => markRead(library, id, readAt === null)),
+    toggleRead,
     remove,
     restore,
     purge,
