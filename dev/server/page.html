@@ -24,6 +24,11 @@
       img {
         -webkit-user-drag: none;
       }
+      /* A phone keeps a covered screen laid out. Taken out of the layout, a list loses its place. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root:empty::before {
         content: "Starting Tuckaway. The first build takes a minute.";
         margin: auto;
