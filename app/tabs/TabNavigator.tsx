@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { TabRoutes } from "@/app/navigation/routes";
+import { ScreenFrame } from "@/components/navigation/ScreenFrame";
 import { Sidebar } from "@/components/navigation/Sidebar";
 import { TabPill } from "@/components/navigation/TabPill";
 import type { TabBarProps } from "@/components/navigation/tabs";
@@ -39,6 +40,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       tabBar={() => null}
       layout={({ state, navigation, children }) => (
         <TabFrame

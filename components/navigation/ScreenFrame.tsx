@@ -1,12 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { View } from "react-native";
+
+import { IsCoveredContext } from "@/context/ChromeContext";
 
 const DOUBLE_TAP_MS = 250;
 
-/** Surrounds every screen and sheet. */
+/** Surrounds every screen, tab and sheet. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
+  const isCovered = use(IsCoveredContext) || !isFocused;
   const cameToFrontAt = useRef(0);
 
   useEffect(() => {
@@ -24,7 +27,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
         performance.now() - cameToFrontAt.current < DOUBLE_TAP_MS
       }
     >
-      {children}
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
     </View>
   );
 }

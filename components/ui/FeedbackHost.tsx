@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { IsCoveredContext } from "@/context/ChromeContext";
 import {
   type DialogRequest,
   type Feedback,
@@ -38,7 +39,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <FeedbackContext value={feedback}>
       <View className="flex-1" collapsable={false} aria-hidden={question !== undefined}>
-        {children}
+        <IsCoveredContext value={question !== undefined}>{children}</IsCoveredContext>
       </View>
       {toast && <Toast request={toast} onDone={() => setToast(null)} />}
       {question && <Dialog {...question} onAnswer={answer} />}

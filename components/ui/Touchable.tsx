@@ -1,5 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { Platform, Pressable, type PressableProps } from "react-native";
+
+import { IsCoveredContext } from "@/context/ChromeContext";
 
 import { feel, type Haptic } from "./haptics";
 
@@ -19,11 +21,13 @@ export function Touchable({
   className = "",
   ...props
 }: TouchableProps): ReactNode {
+  const isCovered = use(IsCoveredContext);
   return (
     <Pressable
       // iOS has no trait for a tab, and would read one out as plain text.
       role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       aria-label={label}
+      tabIndex={isCovered ? -1 : undefined}
       className={`active:opacity-70 ${props.disabled ? "opacity-40" : ""} ${className}`}
       onPress={() => {
         feel(haptic);
