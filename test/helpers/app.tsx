@@ -14,6 +14,16 @@ function resizeWindow(width: number, height: number) {
   Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
 }
 
+const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** The tab navigator draws once more after it mounts: an animation frame, and then 32 ms later. */
+function finishTabTransition() {
+  return act(async () => {
+    await sleep(16);
+    await sleep(32);
+  });
+}
+
 /** A phone with Tuckaway installed and not yet running. `routes` are the sites that it can reach. */
 export function createPhone(routes: Record<string, Route> = {}) {
   const device = createFakeDevice(routes);
@@ -22,6 +32,7 @@ export function createPhone(routes: Record<string, Route> = {}) {
   async function launch() {
     render(<App device={device} WebFrame={FakeWebFrame} />);
     await screen.findAllByRole("button");
+    await finishTabTransition();
   }
 
   return {

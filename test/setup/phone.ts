@@ -1,12 +1,14 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { notifyManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 
 // The first save in a test file loads the parsers, which is slow while Babel's cache is cold.
 configure({ asyncUtilTimeout: 20_000 });
 // Reads then reach the screen within the tap that caused them, not on a later timer.
 notifyManager.setScheduler(queueMicrotask);
+// The library's own clean-up waits a turn first, in which the app would run on outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
