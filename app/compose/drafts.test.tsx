@@ -52,12 +52,20 @@ test("discarding a draft clears the composer and frees its files", async () => {
   expect(await phone.library.storedFiles()).toEqual([]);
 });
 
-test("a draft that cannot be stored says so, and leaving asks first", async () => {
+test("a draft that cannot be stored says so", async () => {
   const phone = await startWriting();
   phone.db.run(sql`pragma query_only = true`);
 
   await write("<p>A gold ring</p>");
+
   expect(screen.getByText("This draft isn't being saved")).toBeOnTheScreen();
+});
+
+test("leaving a draft that cannot be stored asks first", async () => {
+  const phone = await startWriting();
+  phone.db.run(sql`pragma query_only = true`);
+  await write("<p>A gold ring</p>");
+
   await tap("Cancel");
 
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();

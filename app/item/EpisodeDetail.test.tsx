@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { toEmbedHtml } from "@/lib/embed";
 import { tap } from "@/test/helpers/app";
@@ -76,7 +76,7 @@ test.each([
 
 test("a screen reader can seek", async () => {
   await playEpisode();
-  fireEvent(screen.getByLabelText("Position"), "accessibilityAction", {
+  await fireEventAsync(screen.getByLabelText("Position"), "accessibilityAction", {
     nativeEvent: { actionName: "increment" },
   });
   expect(playingPlayer().currentTime).toBe(10);

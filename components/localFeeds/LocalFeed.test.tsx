@@ -150,15 +150,21 @@ describe("a locked local feed", () => {
   });
 });
 
-test("picking an album names the feed, and hides the fields for saved items", async () => {
-  const phone = await startNewFeed();
-  phone.localSources.listAlbums.mockResolvedValue([{ bookmark: "album:1", name: "Pets" }]);
+describe("picking an album", () => {
+  beforeEach(async () => {
+    const phone = await startNewFeed();
+    phone.localSources.listAlbums.mockResolvedValue([{ bookmark: "album:1", name: "Pets" }]);
+    await tap("Pick an album");
+    await tap("Pets");
+  });
 
-  await tap("Pick an album");
-  await tap("Pets");
+  test("names the feed", () => {
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pets");
+  });
 
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pets");
-  expect(screen.queryByLabelText(/^(Articles|Date saved|Hide from Home)$/)).toBeNull();
+  test("hides the fields for saved items", () => {
+    expect(screen.queryByLabelText(/^(Articles|Date saved|Hide from Home)$/)).toBeNull();
+  });
 });
 
 test("refused photo access is explained", async () => {
