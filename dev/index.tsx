@@ -5,6 +5,7 @@ import { App } from "@/app/App";
 import { mountControl } from "./control";
 import { previewDevice } from "./standIns/device";
 import { IframeWebFrame } from "./standIns/IframeWebFrame";
+import { mirrorWheelEvents } from "./wheel";
 
 function Preview() {
   return <App device={previewDevice} WebFrame={IframeWebFrame} />;
@@ -12,3 +13,4 @@ function Preview() {
 
 registerRootComponent(Preview);
 mountControl();
+mirrorWheelEvents();
