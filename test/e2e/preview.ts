@@ -1,6 +1,10 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { test as base, expect, type Locator, type Page } from "@playwright/test";
 
 import { type Site, startSite } from "./site";
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
 
 /** Does what the phone's system would, through the preview's control. */
 function drivePreview(page: Page) {
@@ -14,19 +18,29 @@ function drivePreview(page: Page) {
     await press("Close");
   }
 
+  async function share(text: string) {
+    await openControl();
+    await control.getByLabel("Text to share").fill(text);
+    await press("Share");
+  }
+
   return {
-    async share(text: string) {
-      await openControl();
-      await control.getByLabel("Text to share").fill(text);
-      await press("Share");
+    share,
+    /** Shares the text, and accepts the form as it stands. */
+    async save(text: string) {
+      await share(text);
+      await button(page, "Save").click();
+      await expect(button(page, "Save")).toBeHidden();
     },
     setOffline: (offline: boolean) => setSwitch("Offline", offline),
     setInBackground: (inBackground: boolean) => setSwitch("In the background", inBackground),
   };
 }
 
+export type Preview = ReturnType<typeof drivePreview>;
+
 /** `preview` opens the app with an empty library, and fails the journey on any uncaught error. */
-export const test = base.extend<{ preview: ReturnType<typeof drivePreview>; site: Site }>({
+export const test = base.extend<{ preview: Preview; site: Site }>({
   preview: async ({ page }, runJourney) => {
     const uncaught: Error[] = [];
     page.on("pageerror", (error) => uncaught.push(error));
