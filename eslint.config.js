@@ -4,7 +4,7 @@ const { defineConfig } = require("eslint/config");
 const { boundaries } = require("./scripts/lint/boundaries");
 const { hermes } = require("./scripts/lint/hermes");
 
-const tests = ["test/**", "**/*.test.{ts,tsx}"];
+const tests = ["test/**", "**/*.test.*"];
 
 module.exports = defineConfig([
   { ignores: ["dist/", ".expo/", "ios/", "android/", "drizzle/", "test-results/"] },

@@ -44,7 +44,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/test/setup/phone.ts"],
-  testMatch: ["<rootDir>/**/*.test.tsx"],
+  testMatch: ["<rootDir>/**/*.test.tsx", `<rootDir>/**/*.test.${platform}.tsx`],
 });
 
 module.exports = {

@@ -2,6 +2,8 @@ export const MB = 1024 * 1024;
 
 export const limits = {
   urlLength: 2048,
+  /** More than this in one share is an import, which has its own screen. */
+  sharedLinks: 50,
   feedNameLength: 40,
   pageBytes: 10 * MB,
   /** A page's markup once its scripts and styles are set aside. */

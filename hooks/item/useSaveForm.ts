@@ -6,13 +6,11 @@ import { useServices } from "@/hooks/app/useServices";
 import { useDefaultFeedIds } from "@/hooks/feeds/useDefaultFeedIds";
 import { useSettings } from "@/hooks/settings/useSettings";
 import type { MediaMode } from "@/lib/item";
+import { limits } from "@/lib/limits";
 import { findLinks, INVALID_LINK } from "@/lib/links";
 import type { Accepted } from "@/services/saving/acceptLink";
 import { saveLinks } from "@/services/saving/saveLinks";
 import type { Clipboard } from "@/services/seams";
-
-/** More than this is an import, which has its own screen. */
-const MOST_LINKS = 50;
 
 interface SaveForm {
   text: string;
@@ -41,7 +39,8 @@ async function copiedLinks(clipboard: Clipboard): Promise<string> {
 
 function problemWith(links: string[], chosen: string[]): string | undefined {
   if (links.length === 0) return INVALID_LINK;
-  if (links.length > MOST_LINKS) return `For more than ${MOST_LINKS} links, use Import in Settings`;
+  if (links.length > limits.sharedLinks)
+    return `For more than ${limits.sharedLinks} links, use Import in Settings`;
   return chosen.length === 0 ? "Choose at least one link" : undefined;
 }
 
@@ -91,7 +90,7 @@ export function useSaveForm(sharedText: string | undefined): SaveForm {
     paste: () => void clipboard.read().then((copied) => setText(linksOr(copied))),
     // Text is not called wrong while it is still being typed.
     error: text === judgedText ? problem : undefined,
-    links: links.slice(0, MOST_LINKS),
+    links: links.slice(0, limits.sharedLinks),
     skipped,
     setSkipped,
     feedIds,

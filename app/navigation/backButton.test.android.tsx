@@ -1,9 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 
 import { createPhone, switchToFeed, tap } from "@/test/helpers/app";
-
-const onAndroid = Platform.OS === "android" ? test : test.skip;
 
 const pressBack = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
@@ -17,7 +15,7 @@ async function openSheetOverPost() {
   await tap("Move to feeds");
 }
 
-onAndroid("the back button closes a sheet, and not the screen under it", async () => {
+test("the back button closes a sheet, and not the screen under it", async () => {
   await openSheetOverPost();
 
   await pressBack();
@@ -26,7 +24,7 @@ onAndroid("the back button closes a sheet, and not the screen under it", async (
   expect(screen.getByRole("heading", { name: "Post" })).toBeOnTheScreen();
 });
 
-onAndroid("the back button closes a dialog, and not the sheet under it", async () => {
+test("the back button closes a dialog, and not the sheet under it", async () => {
   await openSheetOverPost();
   await tap("Home only");
   await tap("Move");
