@@ -33,7 +33,7 @@ export function ShelfTile({ shelf }: { shelf: Shelf }): ReactNode {
           {formatListCount(count)}
         </Text>
       </View>
-      <Text variant="hint" tone="muted" className="-mr-3" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+      <Text variant="hint" tone="muted" className="-mr-1" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import { notifyManager } from "@tanstack/react-query";
 import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 
 // The first save in a test file loads the parsers, which is slow while Babel's cache is cold.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 45_000 });
 // Reads then reach the screen within the tap that caused them, not on a later timer.
 notifyManager.setScheduler(queueMicrotask);
 // The library's own clean-up waits a turn first, in which the app would run on outside `act`.
