@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactNode
           <Icon name={icon} size={42} tone="accent" />
         </View>
       )}
-      <View className="max-w-72 gap-2">
+      <View className="max-w-64 gap-2">
         <Text role="heading" variant="title" className="text-center">
           {title}
         </Text>
