@@ -1,3 +1,4 @@
+import { writeSettings } from "@/db/settings";
 import { showArticle } from "@/db/shownItems";
 import { articlePage } from "@/test/fakes/Fetcher";
 import { jpeg } from "@/test/fakes/Web";
@@ -41,5 +42,31 @@ describe("when another device's copy wins, and its files do not sync, this devic
 
     const snapshot = Buffer.from(await phone.files.read(snapshotHtmlPath)).toString();
     expect(snapshot).toContain(item.media[0].localPath);
+  });
+});
+
+describe('with "Sync media" on', () => {
+  test("a device keeps its original page when the winning device sends no media", async () => {
+    const { phone, tablet, syncBoth } = createHousehold({ syncMedia: true });
+    writeSettings(tablet.db, { syncMedia: false });
+    await createSaver(siteSignedFor("phone"), phone).save(link);
+    await createSaver(siteSignedFor("tablet"), tablet).save(link);
+
+    await syncBoth();
+
+    expect(showArticle(phone.db, "locked", phone.homeItems()[0]).snapshotHtmlPath).not.toBeNull();
+  });
+
+  test("a device gets the new original page of an article that has changed", async () => {
+    const { phone, tablet, syncBoth } = createHousehold({ syncMedia: true });
+    const { id } = await createSaver({ [link]: articlePage() }, phone).save(link);
+    await syncBoth();
+    const grown = articlePage({ body: "<p>Since then, the seals have come back to the bay.</p>" });
+    await createSaver({ [link]: grown }, tablet).refetch({ id });
+
+    await syncBoth();
+
+    const snapshot = await phone.files.read(showArticle(phone.db, "locked", id).snapshotHtmlPath);
+    expect(Buffer.from(snapshot).toString()).toContain("the seals have come back");
   });
 });

@@ -46,11 +46,18 @@ function standIns(old: CopyRecord, copy: CopyRecord, downloads: Move[]): Move[] 
   ];
 }
 
+/** Only a page that may be better is worth the wait, since its device may never send it. */
+function mayBeBetter(copy: CopyRecord, old: CopyRecord): boolean {
+  const isSameSave = old.mediaMode === copy.mediaMode && old.article?.text === copy.article?.text;
+  return old.status !== "saved" || !isSameSave;
+}
+
 function movesFor({ record, replaced }: Applied, syncMedia: boolean): Move[] {
   return replaced.flatMap((old) => {
     if (record.type !== "item" || old.type !== "item") return [];
     const downloads = sameDownloads(old.copy, record.copy);
-    return syncMedia ? downloads : [...downloads, ...standIns(old.copy, record.copy, downloads)];
+    if (syncMedia && mayBeBetter(record.copy, old.copy)) return downloads;
+    return [...downloads, ...standIns(old.copy, record.copy, downloads)];
   });
 }
 
