@@ -2,7 +2,7 @@ import JSZip from "jszip";
 
 import { limits } from "@/lib/limits";
 import type { Files } from "@/services/seams";
-import { checksumOfBytes, checksumOfFile } from "@/services/zip/checksum";
+import { checksumOfBytes, checksumOfFile } from "@/services/storage/checksum";
 import { drainToFile } from "@/services/zip/streams";
 
 import {

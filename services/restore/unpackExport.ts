@@ -3,8 +3,13 @@ import { Refusal } from "@/lib/Refusal";
 import { countTowards, stepOf, type Task } from "@/lib/task";
 import type { ListedFile, Manifest } from "@/services/export/format";
 import type { Files } from "@/services/seams";
+import {
+  type Checksum,
+  checksumOfFile,
+  emptyChecksum,
+  withBlock,
+} from "@/services/storage/checksum";
 import { hasRoom, STORAGE_FULL } from "@/services/storage/space";
-import { type Checksum, checksumOfFile, emptyChecksum, withBlock } from "@/services/zip/checksum";
 import { drainToFile } from "@/services/zip/streams";
 
 import { openPart, type Part } from "./openPart";

@@ -13,7 +13,7 @@ declare module "jszip" {
   }
 }
 
-export const BLOCK_BYTES = MB;
+const BLOCK_BYTES = MB;
 
 export const isZip = (bytes: Uint8Array): boolean =>
   bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);

@@ -1,9 +1,5 @@
-import { buf as crc32 } from "crc-32";
-
-import { createPacer } from "@/lib/pacer";
 import type { Device, Files, OutsideFolder } from "@/services/seams";
-
-const CHUNK_BYTES = 256 * 1024;
+import { checksumOfFile } from "@/services/storage/checksum";
 
 /** `<id>~<bytes>-<CRC-32>-…`. Whatever follows is free, so a provider's "name (1)" still counts. */
 const FILE_NAME = /^(\w[\w.~-]*)~(\d+-[\da-f]{8})-[^~]*$/;
@@ -19,21 +15,8 @@ export interface CheckedFolder {
 }
 
 async function checksumOf(files: Files, path: string): Promise<string> {
-  const pace = createPacer();
-  const file = await files.open(path, "read");
-  let [bytes, crc, isAtEnd] = [0, 0, false];
-  try {
-    while (!isAtEnd) {
-      const chunk = await file.readAt(bytes, CHUNK_BYTES);
-      crc = crc32(chunk, crc);
-      bytes += chunk.length;
-      isAtEnd = chunk.length < CHUNK_BYTES;
-      await pace();
-    }
-  } finally {
-    await file.close();
-  }
-  return `${bytes}-${(crc >>> 0).toString(16).padStart(8, "0")}`;
+  const { bytes, crc32 } = await checksumOfFile(files, path);
+  return `${bytes}-${crc32.toString(16).padStart(8, "0")}`;
 }
 
 export function checkedFolder(

@@ -3,7 +3,7 @@ import { buf as crc32 } from "crc-32";
 import { createPacer } from "@/lib/pacer";
 import type { Files, OpenFile } from "@/services/seams";
 
-import { BLOCK_BYTES } from "./streams";
+const BLOCK_BYTES = 256 * 1024;
 
 export interface Checksum {
   bytes: number;
@@ -38,7 +38,7 @@ export function checksumOfBytes(
 export async function checksumOfFile(
   files: Files,
   path: string,
-  advance: (bytes: number) => void,
+  advance: (bytes: number) => void = () => {},
 ): Promise<Checksum> {
   const file = await files.open(path, "read");
   return checksumOf((start, length) => file.readAt(start, length), advance).finally(() =>
