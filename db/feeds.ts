@@ -2,7 +2,7 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import type { Database } from "./database";
 import { feeds } from "./schema";
-import { nextStamp } from "./stamps";
+import { nextStamp, stampAfter } from "./stamps";
 import { readDeviceId } from "./sync/state";
 
 export type Feed = typeof feeds.$inferSelect;
@@ -52,7 +52,7 @@ export function setFeedOptions(db: Database, id: string, options: FeedOptions, n
 export function setFeedLock(db: Database, id: string, locked: boolean, now: number): void {
   const feed = findFeed(db, id);
   if (!feed) return;
-  const lockUpdatedAt = Math.max(now, feed.lockUpdatedAt + 1);
+  const lockUpdatedAt = stampAfter(feed.lockUpdatedAt, now);
   const ours = { deviceId: readDeviceId(db), claimedAt: lockUpdatedAt, isLifted: false };
   const lockClaims = locked
     ? [...feed.lockClaims.filter((claim) => claim.deviceId !== ours.deviceId), ours]

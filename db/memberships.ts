@@ -3,6 +3,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { findFeed, isLiveFeed, setFeedLock } from "./feeds";
 import { feeds, membershipRemovals, memberships } from "./schema";
+import { stampAfter } from "./stamps";
 
 /** Adding and removing are each stamped later than the other, whatever the clock says. */
 export function addMembership(tx: Database, itemId: string, feedId: string, now: number): void {
@@ -11,7 +12,7 @@ export function addMembership(tx: Database, itemId: string, feedId: string, now:
     .where(and(eq(membershipRemovals.itemId, itemId), eq(membershipRemovals.feedId, feedId)))
     .returning()
     .get();
-  const addedAt = removal ? Math.max(now, removal.removedAt + 1) : now;
+  const addedAt = removal ? stampAfter(removal.removedAt, now) : now;
   tx.run(sql`
     insert into memberships (item_id, feed_id, added_at, kind, saved_at, posted_at)
     select id, ${feedId}, ${addedAt}, kind, saved_at, posted_at from items where id = ${itemId}
@@ -28,7 +29,7 @@ export function removeMembership(tx: Database, itemId: string, feedId: string, n
     .returning()
     .get();
   if (!membership) return;
-  const removedAt = Math.max(now, membership.addedAt + 1);
+  const removedAt = stampAfter(membership.addedAt, now);
   tx.insert(membershipRemovals).values({ itemId, feedId, removedAt }).run();
 }
 

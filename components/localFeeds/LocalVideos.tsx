@@ -37,12 +37,7 @@ export function LocalVideos({
       keyOf={keyOf}
       startKey={startAt}
       renderPage={(video, page) => (
-        <VideoPage
-          {...page}
-          clip={localClip(video.uri)}
-
-          caption={<FileCaption entry={video} />}
-        />
+        <VideoPage {...page} clip={localClip(video.uri)} caption={<FileCaption entry={video} />} />
       )}
     />
   );

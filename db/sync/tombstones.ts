@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Database } from "@/db/database";
 import { bury, findItem } from "@/db/items";
 import { tombstones } from "@/db/schema";
+import { stampAfter } from "@/db/stamps";
 
 /**
  * Deletes an item for good. Its tombstone carries the stamp of the deletion, not the time of the
@@ -12,7 +13,7 @@ export function purge(tx: Database, id: string, now: number): void {
   const item = findItem(tx, id);
   if (!item) return;
   const stamp = item.deletionUpdatedAt;
-  bury(tx, { id, deletedAt: item.deletedAt === null ? Math.max(now, stamp + 1) : stamp });
+  bury(tx, { id, deletedAt: item.deletedAt === null ? stampAfter(stamp, now) : stamp });
 }
 
 /** Removes an item that lives on as another. Every former id points straight at the survivor. */

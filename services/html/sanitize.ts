@@ -77,3 +77,7 @@ export function sanitizeHtml(html: string): string {
   const imageWithoutSource = /<img(?![^>]* src="[hi])[^>]*>/gi;
   return filter.process(html).replace(imageWithoutSource, "");
 }
+
+export function sanitizeWithoutPictures(html: string): string {
+  return sanitizeHtml(html).replace(/<img[^>]*>/g, "");
+}

@@ -3,7 +3,8 @@ import { MB } from "@/lib/limits";
 import { HttpError } from "./HttpError";
 
 const temporary = (message: string) => new HttpError(message, { isTemporary: true });
-const lasting = (message: string) => new HttpError(message, { isTemporary: false });
+export const lasting = (message: string): HttpError =>
+  new HttpError(message, { isTemporary: false });
 
 function describeSize(bytes: number): string {
   const megabytes = Math.ceil(bytes / MB);

@@ -5,7 +5,7 @@ import { limits } from "@/lib/limits";
 import { openingOf } from "@/lib/openingOf";
 import { countWords } from "@/services/capture/article/countWords";
 import { htmlToText } from "@/services/html/htmlToText";
-import { sanitizeHtml } from "@/services/html/sanitize";
+import { sanitizeWithoutPictures } from "@/services/html/sanitize";
 
 /** What wallabag stores, in every language, in place of a page that it could not read. */
 const WALLABAG_APOLOGY = /^[^]{0,300}doc\.wallabag\.org\/\S*errors_during_fetching/;
@@ -13,7 +13,7 @@ const WALLABAG_APOLOGY = /^[^]{0,300}doc\.wallabag\.org\/\S*errors_during_fetchi
 /** An export's pictures are still on the web, and reading uses no network. */
 function toCleanHtml(html = ""): string {
   if (html.length > limits.pageMarkupLength || WALLABAG_APOLOGY.test(html)) return "";
-  return html && sanitizeHtml(html).replace(/<img[^>]*>/g, "");
+  return html && sanitizeWithoutPictures(html);
 }
 
 /** All that the file knows of a link. For a page that has since gone, it is the only copy. */

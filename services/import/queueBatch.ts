@@ -5,6 +5,7 @@ import { findKnownUrls, type Import, nextBatch, removeBatch } from "@/db/imports
 import { type ItemRow, setDeleted, updateReading } from "@/db/items";
 import { putJob, updateJob } from "@/db/jobs";
 import { addMembership } from "@/db/memberships";
+import { stampAfter } from "@/db/stamps";
 import type { ImportedLink } from "@/lib/importedLink";
 import { siteOf } from "@/lib/links";
 import type { Library } from "@/services/library/library";
@@ -29,7 +30,7 @@ function addToExisting(tx: Database, item: ItemRow, link: ImportedLink, now: num
   if (item.status !== "failed") return;
 
   const { canonicalUrl, savedAt } = item;
-  const copy = importedCopy(link, item.mediaMode, Math.max(now, item.updatedAt + 1));
+  const copy = importedCopy(link, item.mediaMode, stampAfter(item.updatedAt, now));
   const content: Copy["content"] = {
     ...copy.content,
     canonicalUrl,

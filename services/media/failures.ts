@@ -1,8 +1,7 @@
 import { limits, MB } from "@/lib/limits";
+import { lasting } from "@/services/http/failures";
 import { HttpError } from "@/services/http/HttpError";
 import { STORAGE_FULL } from "@/services/storage/space";
-
-const lasting = (message: string) => new HttpError(message, { isTemporary: false });
 
 /** Why a file could not be kept, in the words that the user sees. */
 export const mediaFailures = {

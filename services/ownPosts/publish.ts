@@ -10,8 +10,9 @@ import {
   removeDraft,
 } from "@/db/drafts";
 import { setDeleted, updateReading } from "@/db/items";
+import { stampAfter } from "@/db/stamps";
 import { Refusal } from "@/lib/Refusal";
-import { sanitizeHtml } from "@/services/html/sanitize";
+import { sanitizeWithoutPictures } from "@/services/html/sanitize";
 import { setMemberships } from "@/services/library/items";
 import type { Library } from "@/services/library/library";
 import { firstPicturePath } from "@/services/media/firstPicture";
@@ -27,7 +28,7 @@ export const toItemFile = (file: DraftFile): ItemFile => ({
 
 function wordsOf(draft: Draft) {
   // A pasted picture is only a web address, which the editor would fetch at every edit.
-  const richText = sanitizeHtml(draft.richText).replace(/<img[^>]*>/g, "");
+  const richText = sanitizeWithoutPictures(draft.richText);
   const text = toRichLines(richText).map(textOfLine).join("\n");
   return text ? { richText, text } : { richText: null, text: null };
 }
@@ -64,7 +65,7 @@ function toCopy({ db, newId, now }: Library, draft: Draft, previous: Copy | null
     thumbnailPath: firstPicturePath(media),
     savedAt,
     postedAt: savedAt,
-    updatedAt: Math.max(now(), (previous?.content.updatedAt ?? 0) + 1),
+    updatedAt: stampAfter(previous?.content.updatedAt ?? 0, now()),
   });
   const used = pathsIn({ media, links });
   return {

@@ -3,6 +3,7 @@ import type { Database } from "@/db/database";
 import { absorb, findDuplicate, rememberUrl } from "@/db/duplicates";
 import { findItem, type ItemRow, updateFetchState } from "@/db/items";
 import { type FetchJob, findJob, putFollowUp, removeJob } from "@/db/jobs";
+import { stampAfter } from "@/db/stamps";
 
 import { areDifferentPages, keepsTextOf, wouldLose } from "./compareCopies";
 import { type FetchedCopy, fillGaps } from "./fillGaps";
@@ -17,7 +18,7 @@ function settledCopy(tx: Database, item: ItemRow): Copy | null {
 }
 
 function write(tx: Database, item: ItemRow, copy: Copy, savedAt: number, now: number) {
-  const updatedAt = Math.max(now, item.updatedAt + 1);
+  const updatedAt = stampAfter(item.updatedAt, now);
   replaceCopy(tx, item.id, { ...copy, content: { ...copy.content, savedAt, updatedAt } });
   removeJob(tx, item.id);
 }

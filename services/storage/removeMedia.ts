@@ -1,12 +1,11 @@
-import { type Copy, readCopy, replaceCopy } from "@/db/copies";
+import { type Copy, type ItemFile, readCopy, replaceCopy } from "@/db/copies";
+import { stampAfter } from "@/db/stamps";
 import { limits } from "@/lib/limits";
 import { replaceImageSources } from "@/services/html/images";
 import type { Library } from "@/services/library/library";
 import type { Images } from "@/services/seams";
 
 import { itemFolder } from "./itemFolders";
-
-type ItemFile = Copy["files"][number];
 
 /** Null if it cannot be made, as on a full disk, which is when people come to free space. */
 async function smallCopyOf(
@@ -45,7 +44,7 @@ function textAndThumbnail(
       authorAvatarPath: null,
       quotedItem: quotedItem && { ...quotedItem, authorAvatarPath: null, media: [] },
       links: links && links.map((link) => ({ ...link, imagePath: null })),
-      updatedAt: Math.max(now, content.updatedAt + 1),
+      updatedAt: stampAfter(content.updatedAt, now),
     },
     media: [],
     article: article && {
